@@ -1,0 +1,4 @@
+export const PLATFORMS = ['android', 'ios'] as const;
+export type Platform = (typeof PLATFORMS)[number];
+
+export const OUTPUT_DIRECTORY = 'build/native';
