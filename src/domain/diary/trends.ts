@@ -1,0 +1,126 @@
+import { groupByKey } from '../collections';
+import { type Mood, MOODS } from '../mood';
+import { computeMean } from '../numbers';
+import { type DayKey, getDayKey, listDays, shiftDay } from '../time';
+import { type DiaryEntry, FEELING_TAGS, type FeelingTag } from './entry';
+
+export const YEAR_DAY_COUNT = 365;
+export const MIN_CHART_POINT_COUNT = 2;
+const MIN_ENTRY_COUNT_FOR_TAG_AVERAGE = 3;
+const MOVING_AVERAGE_RADIUS = 7;
+
+export type EntriesByDay = ReadonlyMap<DayKey, readonly DiaryEntry[]>;
+
+export interface DailyMood {
+  day: DayKey;
+  /** Null on a day without entries. */
+  average: number | null;
+  entries: readonly DiaryEntry[];
+}
+
+export type LoggedDay = DailyMood & { average: number };
+
+export interface MoodPeriod {
+  firstDay: DayKey;
+  lastDay: DayKey;
+  days: DailyMood[];
+  loggedDays: LoggedDay[];
+  /** The mean of the daily averages, so a day with many entries counts once. */
+  average: number | null;
+}
+
+export interface TagSummary {
+  tag: FeelingTag;
+  entryCount: number;
+  average: number | null;
+}
+
+export function groupEntriesByDay(entries: readonly DiaryEntry[]): EntriesByDay {
+  return groupByKey(entries, entry => getDayKey(entry.createdAt));
+}
+
+function computeMeanMood(entries: readonly DiaryEntry[]): number | null {
+  return computeMean(entries.map(entry => entry.mood));
+}
+
+function isLoggedDay(day: DailyMood): day is LoggedDay {
+  return day.average !== null;
+}
+
+function computeMeanOfDays(days: readonly DailyMood[]): number | null {
+  return computeMean(days.filter(isLoggedDay).map(day => day.average));
+}
+
+export function summariseDay(entriesByDay: EntriesByDay, day: DayKey): DailyMood {
+  const entries = entriesByDay.get(day) ?? [];
+  return { day, entries, average: computeMeanMood(entries) };
+}
+
+export function summarisePeriod(
+  entriesByDay: EntriesByDay,
+  lastDay: DayKey,
+  dayCount: number,
+): MoodPeriod {
+  const days = listDays(lastDay, dayCount).map(day => summariseDay(entriesByDay, day));
+  return {
+    firstDay: shiftDay(lastDay, 1 - dayCount),
+    lastDay,
+    days,
+    loggedDays: days.filter(isLoggedDay),
+    average: computeMeanOfDays(days),
+  };
+}
+
+/** Returns null unless both `period` and the equally long period before it have entries. */
+export function computePeriodChange(entriesByDay: EntriesByDay, period: MoodPeriod): number | null {
+  const previous = summarisePeriod(entriesByDay, shiftDay(period.firstDay, -1), period.days.length);
+  return period.average === null || previous.average === null
+    ? null
+    : period.average - previous.average;
+}
+
+/** Averages each logged day with the week on either side. A day without entries stays null. */
+export function computeMovingAverages(days: readonly DailyMood[]): (number | null)[] {
+  return days.map((day, index) => {
+    const startIndex = Math.max(0, index - MOVING_AVERAGE_RADIUS);
+    const windowDays = days.slice(startIndex, index + MOVING_AVERAGE_RADIUS + 1);
+    return isLoggedDay(day) ? computeMeanOfDays(windowDays) : null;
+  });
+}
+
+/** Returns the logged day closest to `dayIndex`, which may be fractional. */
+export function findNearestLoggedDay(period: MoodPeriod, dayIndex: number): LoggedDay | undefined {
+  let nearest: LoggedDay | undefined;
+  let nearestDistance = Infinity;
+  period.days.forEach((day, index) => {
+    const distance = Math.abs(index - dayIndex);
+    if (isLoggedDay(day) && distance < nearestDistance) {
+      nearest = day;
+      nearestDistance = distance;
+    }
+  });
+  return nearest;
+}
+
+/** Returns the first day with an entry, or `today` if none is earlier. */
+export function findFirstLoggedDay(entriesByDay: EntriesByDay, today: DayKey): DayKey {
+  return [...entriesByDay.keys()].reduce((first, day) => (day < first ? day : first), today);
+}
+
+export function countMoods(entries: readonly DiaryEntry[]): { mood: Mood; entryCount: number }[] {
+  return MOODS.map(mood => ({
+    mood,
+    entryCount: entries.filter(entry => entry.mood === mood).length,
+  }));
+}
+
+/** Summarises the tags in use, most frequent first. */
+export function summariseTags(entries: readonly DiaryEntry[]): TagSummary[] {
+  return FEELING_TAGS.map(tag => {
+    const tagged = entries.filter(entry => entry.tags.includes(tag));
+    const hasAverage = tagged.length >= MIN_ENTRY_COUNT_FOR_TAG_AVERAGE;
+    return { tag, entryCount: tagged.length, average: hasAverage ? computeMeanMood(tagged) : null };
+  })
+    .filter(summary => summary.entryCount > 0)
+    .sort((left, right) => right.entryCount - left.entryCount);
+}
