@@ -1,0 +1,59 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { Action } from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
+import { useCommit } from './useCommit';
+import { useExclusiveTask } from './useExclusiveTask';
+
+export interface LeaveGuard {
+  /** Whether a navigation is waiting for the user's confirmation. */
+  isConfirming: boolean;
+  isCommitting: boolean;
+  cancelLeave(): void;
+  confirmLeave(): void;
+  /** Runs `navigate` without confirmation. */
+  leaveRoute(navigate: () => void): void;
+  /** Stores `action`, and on success runs `navigate` without confirmation. The default is Back. */
+  commitAndLeave(action: Action, navigate?: () => void): Promise<void>;
+  /** True from a successful commit or a confirmation until the screen unmounts. */
+  isLeaving: boolean;
+}
+
+/** Intercepts every way out of the current route while `hasUnsavedChanges` is true. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const commitAction = useCommit();
+  const { isRunning, runExclusive } = useExclusiveTask();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [exit, setExit] = useState<{ navigate(): void } | null>(null);
+
+  usePreventRemove(hasUnsavedChanges && exit === null, ({ data }) => setBlockedAction(data.action));
+
+  // Navigates after the render that lifts the guard, which would otherwise block this too.
+  useEffect(() => {
+    exit?.navigate();
+  }, [exit]);
+
+  function leaveRoute(navigate: () => void): void {
+    setBlockedAction(null);
+    setExit(current => current ?? { navigate });
+  }
+
+  return {
+    isConfirming: blockedAction !== null,
+    isCommitting: isRunning,
+    isLeaving: exit !== null,
+    leaveRoute,
+    cancelLeave: () => setBlockedAction(null),
+    confirmLeave: () => {
+      if (blockedAction) {
+        leaveRoute(() => navigation.dispatch(blockedAction));
+      }
+    },
+    commitAndLeave: (action, navigate = navigation.goBack) =>
+      runExclusive(async () => {
+        if (await commitAction(action)) {
+          leaveRoute(navigate);
+        }
+      }),
+  };
+}
