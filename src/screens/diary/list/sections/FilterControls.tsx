@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Button } from '../../../../components/common/Button';
+import { Chip } from '../../../../components/common/Chip';
+import { layoutStyles } from '../../../../components/common/layoutStyles';
+import { SearchField } from '../../../../components/common/SearchField';
+import { useDiaryFilter, useDiaryFilterActions } from '../../../../contexts/DiaryFilterContext';
+import { formatEntryCount } from '../../../../domain/diary/entry';
+import { describeFilter, EMPTY_FILTER, isFilterActive } from '../../../../domain/diary/filter';
+import { formatInteger } from '../../../../domain/numbers';
+import { FilterPanel } from './FilterPanel';
+
+interface Props {
+  matchCount: number;
+  entryCount: number;
+}
+
+export function FilterControls({ matchCount, entryCount }: Props): ReactElement {
+  const { filter } = useDiaryFilter();
+  const { updateFilter } = useDiaryFilterActions();
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+
+  return (
+    <>
+      <View style={layoutStyles.wrappingRow}>
+        <View style={styles.search}>
+          <SearchField
+            label="Search entries"
+            value={filter.query}
+            onChangeText={query => updateFilter({ query })}
+          />
+        </View>
+        <Chip
+          role="button"
+          label="Filters"
+          icon="tune-variant"
+          isSelected={isPanelOpen || filter.moods.length + filter.tags.length > 0}
+          isExpanded={isPanelOpen}
+          onPress={() => setIsPanelOpen(!isPanelOpen)}
+        />
+      </View>
+      {isPanelOpen && <FilterPanel />}
+      {isFilterActive(filter) && (
+        <View style={layoutStyles.splitRow}>
+          <View aria-live="polite" style={styles.summary}>
+            <AppText preset="label">{`${formatInteger(matchCount)} of ${formatEntryCount(entryCount)}`}</AppText>
+            <AppText preset="caption" isSecondary>
+              {describeFilter(filter)}
+            </AppText>
+          </View>
+          <Button
+            label="Clear filters"
+            variant="tonal"
+            isCompact
+            onPress={() => updateFilter(EMPTY_FILTER)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: '64%' },
+  summary: { flexGrow: 1, flexBasis: '55%' },
+});

@@ -1,0 +1,71 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { Heading } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { PillSwitch } from '../../../components/common/PillSwitch';
+import { Screen } from '../../../components/screen/Screen';
+import { formatDayInContext } from '../../../domain/dateFormat';
+import {
+  computePeriodChange,
+  findFirstLoggedDay,
+  summarisePeriod,
+  YEAR_DAY_COUNT,
+} from '../../../domain/diary/trends';
+import { shiftDay } from '../../../domain/time';
+import { useToday } from '../../../hooks/useClock';
+import { selectEntriesByDay, useAppSelector } from '../../../store/selectors';
+import { FeelingsCard, MoodsCard } from './sections/FrequencyCards';
+import { MoodCalendar } from './sections/MoodCalendar';
+import { PeriodChart } from './sections/PeriodChart';
+import { PeriodFigures } from './sections/PeriodFigures';
+import { Stepper } from './sections/Stepper';
+
+const RANGE_OPTIONS = [
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+  { value: 90, label: '90 days' },
+  { value: YEAR_DAY_COUNT, label: 'Year' },
+];
+
+export function TrendsScreen(): ReactElement {
+  const today = useToday();
+  const entriesByDay = useAppSelector(selectEntriesByDay);
+  const [{ dayCount, periodsAgo }, setRange] = useState({ dayCount: 30, periodsAgo: 0 });
+  const firstLoggedDay = useMemo(
+    () => findFirstLoggedDay(entriesByDay, today),
+    [entriesByDay, today],
+  );
+
+  const period = summarisePeriod(entriesByDay, shiftDay(today, -periodsAgo * dayCount), dayCount);
+  const entries = period.loggedDays.flatMap(day => day.entries);
+  const rangeText = [period.firstDay, period.lastDay]
+    .map(day => formatDayInContext(day, 'dayMonth', today))
+    .join(' – ');
+
+  return (
+    <Screen header={{ title: 'Trends' }}>
+      <PillSwitch
+        label="Period"
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={value => setRange({ dayCount: value, periodsAgo: 0 })}
+      />
+      <Card>
+        <Stepper
+          unit="period"
+          hasPrevious={period.firstDay > firstLoggedDay}
+          hasNext={periodsAgo > 0}
+          onStep={step => setRange({ dayCount, periodsAgo: periodsAgo - step })}
+        >
+          <Heading preset="strong" isCentered>
+            {rangeText}
+          </Heading>
+        </Stepper>
+        <PeriodChart period={period} />
+        <PeriodFigures period={period} change={computePeriodChange(entriesByDay, period)} />
+      </Card>
+      <FeelingsCard entries={entries} />
+      <MoodsCard entries={entries} />
+      <MoodCalendar entriesByDay={entriesByDay} today={today} />
+    </Screen>
+  );
+}
