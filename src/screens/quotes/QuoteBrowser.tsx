@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { AppText } from '../../components/common/AppText';
+import { GradientView } from '../../components/common/Brand';
+import { FavouriteButton } from '../../components/common/FavouriteButton';
+import { Icon } from '../../components/common/Icon';
+import { IconButton } from '../../components/common/IconButton';
+import { layoutStyles } from '../../components/common/layoutStyles';
+import { Touchable } from '../../components/common/Touchable';
+import { QUOTES } from '../../content/quoteList';
+import { getCyclicItem } from '../../domain/collections';
+import { toRandomOffset } from '../../domain/content/quote';
+import { useIsTwoColumn } from '../../hooks/useLayout';
+import { useSwipe } from '../../hooks/useSwipe';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { FIXED_COLORS } from '../../theme/palette';
+import type { TextPreset } from '../../theme/typography';
+import { ShareQuoteButton } from './ShareQuoteButton';
+
+interface Props {
+  /** Any integer. It wraps around the list. */
+  quoteIndex: number;
+  onMove(offset: number): void;
+}
+
+const TEXT_COLOR = FIXED_COLORS.onGradient;
+
+/** Long quotes and verse take a smaller preset, so that they fit a small phone. */
+function getPhonePreset(text: string): TextPreset {
+  if (text.length > 150 || text.includes('\n')) {
+    return 'heading';
+  }
+  return text.length > 80 ? 'title' : 'display';
+}
+
+export function QuoteBrowser({ quoteIndex, onMove }: Props): ReactElement {
+  const quote = getCyclicItem(QUOTES, quoteIndex);
+  const preset = useIsTwoColumn() ? 'display' : getPhonePreset(quote.text);
+  const showRandom = (): void => onMove(toRandomOffset(QUOTES.length, Math.random()));
+  const { gesture, translateX, handlePress } = useSwipe(
+    direction => onMove(direction === 'left' ? 1 : -1),
+    showRandom,
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View
+          aria-live="polite"
+          style={[layoutStyles.grow, { transform: [{ translateX }] }]}
+        >
+          <GradientView watermarkSize={320} style={styles.card}>
+            <Touchable
+              testID="quote-card"
+              accessibilityHint="Shows a random quote"
+              onPress={handlePress}
+              style={styles.content}
+            >
+              <Icon name="format-quote-open" size={48} color={TEXT_COLOR} />
+              <AppText testID="quote-text" preset={preset} color={TEXT_COLOR}>
+                {quote.text}
+              </AppText>
+              <AppText preset="strong" color={TEXT_COLOR} style={styles.author}>
+                {quote.author}
+              </AppText>
+              <AppText preset="caption" color={TEXT_COLOR}>
+                {quote.work}
+              </AppText>
+            </Touchable>
+          </GradientView>
+        </Animated.View>
+      </GestureDetector>
+      <View style={styles.controls}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous quote"
+          variant="tonal"
+          onPress={() => onMove(-1)}
+        />
+        <FavouriteButton kind="quote" refId={quote.id} />
+        <IconButton
+          icon="shuffle-variant"
+          label="Random quote"
+          variant="tonal"
+          onPress={showRandom}
+        />
+        <ShareQuoteButton quote={quote} variant="tonal" />
+        <IconButton
+          icon="chevron-right"
+          label="Next quote"
+          variant="tonal"
+          onPress={() => onMove(1)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderRadius: RADIUS.dialog },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: '6%',
+    paddingVertical: SPACE.md,
+  },
+  author: { marginTop: SPACE.md },
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    marginTop: SPACE.xs,
+  },
+});
