@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { AudioPlayback } from '../src/device/AudioPlayback';
 import { createErrorLog } from '../src/device/errorLog';
@@ -9,6 +10,7 @@ import type { Services } from '../src/services/services';
 import { loadFonts, mediaAssets, preloadMediaAssets } from './assets';
 import { restoreLaunchAppearance } from './launchAppearance';
 import { linking } from './linking';
+import { confineFocusToActiveScreen } from './screenFocus';
 import { seedEmptyStorage } from './seeding';
 import { clipboard, createLinks, exportFiles, sharing } from './standIns/browserServices';
 import { DateTimeField } from './standIns/DateTimeField';
@@ -34,6 +36,8 @@ const services: Services = {
   DateTimeField,
 };
 
+enableScreens();
+confineFocusToActiveScreen();
 restoreLaunchAppearance();
 await Promise.all([loadFonts(), seedEmptyStorage(storage, switches.get('sample'))]);
 createRoot(document.getElementById('root')!).render(<App services={services} linking={linking} />);

@@ -75,7 +75,7 @@ function listMoments(
 
 function createEntries(size: SampleSize, random: Random, now: Date): DiaryEntry[] {
   return listMoments(size.entryCount, size.dayCount, random, now).map(({ date, daysAgo }) => {
-    const mood = toMood(getBaselineMood(daysAgo) + random.pickInteger(-11, 11) / 10);
+    const mood = toMood(getBaselineMood(daysAgo) + random.pickInteger(-9, 7) / 10);
     let text = '';
     for (let index = random.pickInteger(0, 29); text.length < size.minTextLength; index += 1) {
       text += `${getCyclicItem(SENTENCES_BY_MOOD[mood], index)} `;

@@ -86,7 +86,7 @@ export async function startEntry(page: Page, mood: string, text: string) {
 
 const ANSWER_LABELS = ['Not at all', 'Several days', 'More than half the days', 'Nearly every day'];
 
-export async function answerQuestions(page: Page, answers: number[]) {
+async function answerQuestions(page: Page, answers: number[]) {
   for (const answer of answers) {
     await selectRadio(page, ANSWER_LABELS[answer]);
     await pressButton(page, 'Next');
@@ -102,4 +102,14 @@ export async function takeTest(page: Page, answers: number[]) {
 export async function selectLogMoods(page: Page, before: string, after: string) {
   await selectRadio(page.getByRole('radiogroup', { name: 'Mood before' }), before);
   await selectRadio(page.getByRole('radiogroup', { name: 'Mood after' }), after);
+}
+
+const cdpSessions = new WeakMap();
+
+/** Changes the zone of a running page. The test must clear the `timezoneId` option. */
+export async function setTimeZone(page: Page, timezoneId: string) {
+  if (!cdpSessions.has(page)) {
+    cdpSessions.set(page, await page.context().newCDPSession(page));
+  }
+  await cdpSessions.get(page).send('Emulation.setTimezoneOverride', { timezoneId });
 }

@@ -26,6 +26,11 @@ export function formatDayInContext(day: DayKey, style: DayStyle, today: DayKey):
   return today.startsWith(year) ? formatDay(day, style) : `${formatDay(day, style)} ${year}`;
 }
 
+export function formatDayRange(firstDay: DayKey, lastDay: DayKey, today: DayKey): string {
+  const style = today.startsWith(firstDay.slice(0, 4)) ? 'dayMonth' : 'dayMonthYear';
+  return `${formatDay(firstDay, style)} – ${formatDay(lastDay, style)}`;
+}
+
 export function formatRelativeDay(day: DayKey, today: DayKey): string {
   if (day === today) {
     return 'Today';

@@ -72,6 +72,10 @@ export function getPendingRetestDay(result: TestResult, today: DayKey): DayKey |
   return retestDay > today ? retestDay : null;
 }
 
+export function formatBandRange(band: Band): string {
+  return `${BAND_DETAILS[band].minScore}–${BAND_DETAILS[band].maxScore}`;
+}
+
 export function formatResultCount(resultCount: number): string {
   return resultCount === 0 ? 'No results yet' : formatCount(resultCount, 'result');
 }

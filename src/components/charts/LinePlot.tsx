@@ -19,14 +19,20 @@ const buildLinePath = line<PlotPoint>()
   .y(point => point.y ?? 0)
   .curve(curveMonotoneX);
 
-export function PlotLine({ points }: { points: PlotPoint[] }): ReactElement {
+export function PlotLine({
+  points,
+  isThin,
+}: {
+  points: PlotPoint[];
+  isThin: boolean;
+}): ReactElement {
   return (
     <Path
       testID="chart-line"
       d={buildLinePath(points) ?? ''}
       fill="none"
       stroke={FIXED_COLORS.brand}
-      strokeWidth={points.length > 60 ? 1.75 : 2.5}
+      strokeWidth={isThin ? 1.5 : 2.5}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

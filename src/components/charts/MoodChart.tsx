@@ -33,6 +33,8 @@ interface Props {
   overlay?: ReactNode;
 }
 
+const MIN_SPARSE_DAY_WIDTH = 6;
+
 function formatSpokenSummary({ firstDay, lastDay, loggedDays, average }: MoodPeriod): string {
   const averages = loggedDays.map(day => day.average);
   return [
@@ -68,6 +70,7 @@ export function MoodChart({
   }
 
   const dayWidth = (width - 2 * PLOT_MARGIN) / (days.length - 1);
+  const isDense = dayWidth < MIN_SPARSE_DAY_WIDTH;
   const toY = (mood: number): number => PLOT_MARGIN + ((5 - mood) / 4) * (height - 2 * PLOT_MARGIN);
   const toPoint = (mood: number | null, index: number): PlotPoint => ({
     x: PLOT_MARGIN + index * dayWidth,
@@ -112,10 +115,10 @@ export function MoodChart({
                   strokeDasharray="3 3"
                 />
               )}
-              <PlotLine points={linePoints} />
+              <PlotLine points={linePoints} isThin={isDense && !isSmoothed} />
               <PlotDots
                 points={dayPoints}
-                radius={dayWidth < 6 ? 1.5 : 3}
+                radius={isDense ? 1.5 : 3}
                 opacity={isSmoothed ? 0.3 : 1}
               />
               <PlotMarker point={markedPoint} />

@@ -11,9 +11,10 @@ interface Props {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  onFocus?(): void;
 }
 
-export function SearchField({ label, value, onChangeText }: Props): ReactElement {
+export function SearchField({ label, value, onChangeText, onFocus }: Props): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -24,7 +25,10 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}

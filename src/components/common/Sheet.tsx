@@ -4,8 +4,9 @@ import {
   type ReactNode,
   type Ref,
   useEffect,
+  useRef,
 } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Animated, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimation } from '../../hooks/useAnimation';
@@ -43,6 +44,13 @@ export function Sheet({
   const [translateY, animateTo] = useAnimation(ENTRANCE_OFFSET);
   useEffect(() => animateTo(0), [animateTo]);
 
+  const titleRef = useRef<View>(null);
+  useEffect(() => {
+    if (titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }, []);
+
   const dragGesture = usePanGesture({
     activeOffsetY: SPACE.md,
     onUpdate: event => translateY.setValue(Math.max(0, event.translationY)),
@@ -63,9 +71,9 @@ export function Sheet({
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={[layoutStyles.splitRow, layoutStyles.fill]}>
-                <Heading preset="title" style={layoutStyles.shrink}>
-                  {title}
-                </Heading>
+                <View ref={titleRef} accessible tabIndex={-1} style={styles.title}>
+                  <Heading preset="title">{title}</Heading>
+                </View>
                 {headerAction}
               </View>
               <IconButton icon="close" label="Close" tone="neutral" onPress={onClose} />
@@ -112,5 +120,6 @@ const useStyles = createStylesHook(palette => ({
     paddingRight: SPACE.sm,
     paddingBottom: SPACE.xs,
   },
+  title: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
 }));

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { searchCrisisRegions, UNLISTED_COUNTRY_CODE } from '../../content/crisisRegions';
 import { useCrisisCountry } from '../../contexts/CrisisCountryContext';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../theme/metrics';
@@ -16,6 +16,8 @@ const UNLISTED_OPTION = { code: UNLISTED_COUNTRY_CODE, country: 'My country isnâ
 export function CountryPicker({ onDone }: { onDone(): void }): ReactElement {
   const styles = useStyles();
   const { countryCode, selectCountry } = useCrisisCountry();
+  // A tall, fixed list keeps the search field in the upper half of a sheet, clear of the keyboard.
+  const listHeight = useWindowDimensions().height / 2;
   const [query, setQuery] = useState('');
   const matches = [...searchCrisisRegions(query), UNLISTED_OPTION];
   const options = query === '' ? [DEVICE_OPTION, ...matches] : matches;
@@ -29,7 +31,11 @@ export function CountryPicker({ onDone }: { onDone(): void }): ReactElement {
     <View style={styles.picker}>
       <SearchField label="Search countries" value={query} onChangeText={setQuery} />
       {/* A FlatList cannot nest inside the screen's ScrollView. */}
-      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.list}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={[styles.list, { height: listHeight }]}
+      >
         {options.map(({ code, country }) => (
           <Touchable key={country} onPress={() => handleSelect(code)} style={styles.option}>
             <AppText style={layoutStyles.fill}>{country}</AppText>
@@ -44,7 +50,6 @@ export function CountryPicker({ onDone }: { onDone(): void }): ReactElement {
 const useStyles = createStylesHook(palette => ({
   picker: { gap: SPACE.sm, marginTop: SPACE.sm },
   list: {
-    maxHeight: 5.5 * MIN_TARGET_SIZE,
     borderRadius: RADIUS.field,
     backgroundColor: palette.card,
   },

@@ -76,8 +76,8 @@ export function ListScreen<Item>({
         ItemSeparatorComponent={ItemSeparator}
         ListHeaderComponentStyle={styles.listHeader}
         ListFooterComponentStyle={styles.listFooter}
-        contentContainerStyle={contentPadding}
         {...list}
+        contentContainerStyle={[contentPadding, list.contentContainerStyle]}
       />
       {children}
     </ScreenFrame>

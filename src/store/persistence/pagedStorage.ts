@@ -81,8 +81,8 @@ export class PagedStorage {
 
   /** Removes every key. It needs no prior load, so it also works on unreadable data. */
   async purgeAll(): Promise<void> {
-    const storedMark = parseHighWaterMark(await this.storage.getItem(HIGH_WATER_MARK_KEY));
-    const highWaterMark = await probeHighWaterMark(this.storage, storedMark ?? 0);
+    const markText = await this.storage.getItem(HIGH_WATER_MARK_KEY).catch(() => null);
+    const highWaterMark = await probeHighWaterMark(this.storage, parseHighWaterMark(markText) ?? 0);
     await this.storage.setItem(HEAD_KEY, EMPTY_HEAD_TEXT);
     this.hasHead = false;
     this.storedHighWaterMark = null;

@@ -17,6 +17,12 @@ interface PersistedStore {
   purgeStorage(): Promise<void>;
 }
 
+export function waitForRehydration(store: Store): Promise<Persistor> {
+  return new Promise(resolve => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
+}
+
 /**
  * Creates the Redux store and rehydrates it. Rejects if the read or `restoreState` fails.
  *
@@ -62,9 +68,7 @@ export async function createPersistedStore(
     middleware: () => new Tuple(captureLoadError),
     devTools: false,
   });
-  const persistor = await new Promise<Persistor>(resolve => {
-    const rehydratingPersistor = persistStore(store, null, () => resolve(rehydratingPersistor));
-  });
+  const persistor = await waitForRehydration(store);
   if (loadError !== undefined) {
     throw loadError;
   }

@@ -8,6 +8,7 @@ import { layoutStyles } from '../../../components/common/layoutStyles';
 import { Sheet } from '../../../components/common/Sheet';
 import { ScreenToastOutlet } from '../../../components/common/ToastOutlet';
 import { HelpButton } from '../../../components/help/HelpSheet';
+import { useToast } from '../../../contexts/ToastContext';
 import { toLog, toLogValues } from '../../../domain/activities/activityLog';
 import { findById } from '../../../domain/collections';
 import { createId } from '../../../domain/id';
@@ -22,6 +23,7 @@ import { LogFields } from './LogFields';
 export function LogActivitySheet({ navigation, route }: ScreenProps<'LogActivity'>): ReactElement {
   const { activityId, logId } = route.params;
   const { store } = useDatabase();
+  const { showToast } = useToast();
   const scrollRef = useRef<ScrollView>(null);
   const [original] = useState(() => findById(store.getState().activityLogs, logId));
   const [id] = useState(() => original?.id ?? createId());
@@ -35,7 +37,10 @@ export function LogActivitySheet({ navigation, route }: ScreenProps<'LogActivity
     setHasSubmitted(true);
     const log = toLog(id, original?.doneAt ?? toTimestamp(new Date()), values);
     if (log) {
-      guard.commitAndLeave(saveLog(log));
+      guard.commitAndLeave(saveLog(log), () => {
+        showToast({ message: 'Log saved' });
+        navigation.goBack();
+      });
     } else if (values.moodBefore && values.moodAfter) {
       scrollRef.current?.scrollToEnd();
     } else {

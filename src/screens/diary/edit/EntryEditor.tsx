@@ -100,5 +100,5 @@ export function EntryEditor({ initialForm }: { initialForm: EntryForm }): ReactE
 }
 
 const styles = StyleSheet.create({
-  textInput: { minHeight: 120 },
+  textInput: { minHeight: 96 },
 });

@@ -1,10 +1,11 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import type { FlatList, ListRenderItem } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ListRenderItem, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Fab } from '../../../components/common/Fab';
 import { IconDisc } from '../../../components/common/IconDisc';
+import { layoutStyles } from '../../../components/common/layoutStyles';
 import { DraftBanner } from '../../../components/diary/DraftBanner';
 import { ListScreen } from '../../../components/screen/Screen';
 import { useDiaryFilter } from '../../../contexts/DiaryFilterContext';
@@ -16,6 +17,7 @@ import { selectEntriesNewestFirst, useAppSelector } from '../../../store/selecto
 import { EntryCard } from './sections/EntryCard';
 import { FilterControls } from './sections/FilterControls';
 import { RecentChartCard } from './sections/RecentChartCard';
+import { useListScrolling } from './useListScrolling';
 import { useSearchIndexing } from './useSearchIndexing';
 
 function getEntryMonth(entry: DiaryEntry | undefined): string | undefined {
@@ -25,17 +27,12 @@ function getEntryMonth(entry: DiaryEntry | undefined): string | undefined {
 export function DiaryScreen(): ReactElement {
   const navigation = useNavigation();
   const is24Hour = useIs24HourClock();
-  const { filter, resetCount } = useDiaryFilter();
+  const { filter } = useDiaryFilter();
   const entries = useAppSelector(selectEntriesNewestFirst);
   const matches = useMemo(() => filterEntries(entries, filter), [entries, filter]);
   const hasEntries = entries.length > 0;
+  const scrolling = useListScrolling();
   useSearchIndexing(entries);
-
-  const listRef = useRef<FlatList<DiaryEntry>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resetCount]);
 
   const startEntry = (): void => navigation.navigate('DiaryEdit');
   const renderEntry = useCallback<ListRenderItem<DiaryEntry>>(
@@ -52,9 +49,17 @@ export function DiaryScreen(): ReactElement {
 
   const listHeader = (
     <>
-      <DraftBanner />
-      {hasEntries && <RecentChartCard />}
-      {hasEntries && <FilterControls matchCount={matches.length} entryCount={entries.length} />}
+      <View style={layoutStyles.stack} onLayout={scrolling.handleChartLayout}>
+        <DraftBanner />
+        {hasEntries && <RecentChartCard />}
+      </View>
+      {hasEntries && (
+        <FilterControls
+          matchCount={matches.length}
+          entryCount={entries.length}
+          onActivate={scrolling.scrollPastChart}
+        />
+      )}
     </>
   );
   const emptyState = hasEntries ? (
@@ -83,12 +88,14 @@ export function DiaryScreen(): ReactElement {
         icon: <IconDisc icon="notebook-outline" tone="accent" />,
       }}
       fab={<Fab label="New entry" onPress={startEntry} />}
-      listRef={listRef}
+      listRef={scrolling.listRef}
       list={{
         data: matches,
         renderItem: renderEntry,
         ListHeaderComponent: listHeader,
         ListEmptyComponent: emptyState,
+        contentContainerStyle: { minHeight: scrolling.minContentHeight },
+        onLayout: scrolling.handleListLayout,
       }}
     />
   );

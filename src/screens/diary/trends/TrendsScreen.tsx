@@ -3,7 +3,7 @@ import { Heading } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { PillSwitch } from '../../../components/common/PillSwitch';
 import { Screen } from '../../../components/screen/Screen';
-import { formatDayInContext } from '../../../domain/dateFormat';
+import { formatDayRange } from '../../../domain/dateFormat';
 import {
   computePeriodChange,
   findFirstLoggedDay,
@@ -37,9 +37,6 @@ export function TrendsScreen(): ReactElement {
 
   const period = summarisePeriod(entriesByDay, shiftDay(today, -periodsAgo * dayCount), dayCount);
   const entries = period.loggedDays.flatMap(day => day.entries);
-  const rangeText = [period.firstDay, period.lastDay]
-    .map(day => formatDayInContext(day, 'dayMonth', today))
-    .join(' – ');
 
   return (
     <Screen header={{ title: 'Trends' }}>
@@ -57,7 +54,7 @@ export function TrendsScreen(): ReactElement {
           onStep={step => setRange({ dayCount, periodsAgo: periodsAgo - step })}
         >
           <Heading preset="strong" isCentered>
-            {rangeText}
+            {formatDayRange(period.firstDay, period.lastDay, today)}
           </Heading>
         </Stepper>
         <PeriodChart period={period} />

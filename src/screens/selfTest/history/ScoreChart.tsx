@@ -5,10 +5,13 @@ import { AxisLabels } from '../../../components/charts/AxisLabels';
 import { ChartPlaceholder } from '../../../components/charts/ChartPlaceholder';
 import { PLOT_MARGIN, PlotDots, PlotLine, PlotMarker } from '../../../components/charts/LinePlot';
 import { AppText } from '../../../components/common/AppText';
+import { layoutStyles } from '../../../components/common/layoutStyles';
 import { formatDay } from '../../../domain/dateFormat';
 import {
+  type Band,
   BAND_DETAILS,
   BANDS,
+  formatBandRange,
   formatResultCount,
   formatScore,
   MAX_SCORE,
@@ -21,31 +24,44 @@ import { FIXED_COLORS } from '../../../theme/palette';
 
 const POINT_HEIGHT = 7;
 const PLOT_HEIGHT = (MAX_SCORE + 1) * POINT_HEIGHT;
-const BAND_OPACITY_STEP = 0.04;
+const BAND_OPACITY_STEP = 0.055;
+const MAX_SPARSE_POINT_COUNT = 60;
 
 function formatResultDate(result: TestResult): string {
   return formatDay(getDayKey(result.takenAt), 'dayMonthYear');
 }
 
-function Bands(): ReactElement {
+function getBandHeight(band: Band): number {
+  const { minScore, maxScore } = BAND_DETAILS[band];
+  return (maxScore - minScore + 1) * POINT_HEIGHT;
+}
+
+function BandAxis(): ReactElement {
   return (
-    <View aria-hidden style={styles.bands}>
-      {BANDS.map((band, index) => {
-        const { label, minScore, maxScore } = BAND_DETAILS[band];
-        return (
-          <View
-            key={band}
-            style={[styles.band, { height: (maxScore - minScore + 1) * POINT_HEIGHT }]}
-          >
-            <View style={[styles.bandFill, { opacity: (index + 1) * BAND_OPACITY_STEP }]} />
-            <AppText
-              preset="caption"
-              isSecondary
-              numberOfLines={1}
-            >{`${minScore}–${maxScore} ${label}`}</AppText>
-          </View>
-        );
-      })}
+    <View aria-hidden style={styles.column}>
+      {BANDS.map(band => (
+        <View key={band} style={[styles.bandLabel, { height: getBandHeight(band) }]}>
+          <AppText preset="caption" isSecondary>
+            {formatBandRange(band)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function BandBackground(): ReactElement {
+  return (
+    <View style={[styles.column, styles.background]}>
+      {BANDS.map((band, index) => (
+        <View
+          key={band}
+          style={[
+            styles.band,
+            { height: getBandHeight(band), opacity: (index + 1) * BAND_OPACITY_STEP },
+          ]}
+        />
+      ))}
     </View>
   );
 }
@@ -69,29 +85,35 @@ export function ScoreChart({
     x: PLOT_MARGIN + ((Date.parse(takenAt) - startMs) / spanMs) * (width - 2 * PLOT_MARGIN),
     y: PLOT_MARGIN + PLOT_HEIGHT - (score + 0.5) * POINT_HEIGHT,
   }));
+  const isDense = points.length > MAX_SPARSE_POINT_COUNT;
   const summary =
     `Score chart of ${formatResultCount(results.length)}. ` +
     `First, ${formatResultDate(first)}: ${formatScore(first)}. ` +
     `Latest, ${formatResultDate(last)}: ${formatScore(last)}.`;
 
   return (
-    <View accessible role="img" aria-label={summary} onLayout={handleLayout}>
-      <Bands />
-      {width > 0 && (
-        <Svg width={width} height={PLOT_HEIGHT + 2 * PLOT_MARGIN} style={styles.plot}>
-          <PlotLine points={points} />
-          <PlotDots points={points} radius={points.length > 60 ? 1.5 : 3.5} />
-          <PlotMarker point={points.at(-1)} />
-        </Svg>
-      )}
-      <AxisLabels labels={[first, last].map(formatResultDate)} />
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <BandAxis />
+      <View style={layoutStyles.fill} onLayout={handleLayout}>
+        <BandBackground />
+        {width > 0 && (
+          <Svg width={width} height={PLOT_HEIGHT + 2 * PLOT_MARGIN} style={styles.plot}>
+            <PlotLine points={points} isThin={isDense} />
+            <PlotDots points={points} radius={isDense ? 1.5 : 3.5} />
+            <PlotMarker point={points.at(-1)} />
+          </Svg>
+        )}
+        <AxisLabels labels={[first, last].map(formatResultDate)} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bands: { flexDirection: 'column-reverse', borderRadius: RADIUS.field, overflow: 'hidden' },
-  band: { justifyContent: 'center', paddingHorizontal: SPACE.sm },
-  bandFill: { position: 'absolute', inset: 0, marginTop: 1, backgroundColor: FIXED_COLORS.brand },
+  chart: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  column: { flexDirection: 'column-reverse' },
+  bandLabel: { alignItems: 'flex-end', justifyContent: 'center' },
+  background: { borderRadius: RADIUS.field, overflow: 'hidden' },
+  band: { backgroundColor: FIXED_COLORS.brand },
   plot: { position: 'absolute', top: -PLOT_MARGIN },
 });

@@ -26,7 +26,7 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
   );
 
   const chartCard = (
-    <Card title="Scores over time">
+    <Card title="PHQ-9 scores over time">
       <ScoreChart resultsNewestFirst={results} />
     </Card>
   );

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText, Heading } from '../../../components/common/AppText';
 import { layoutStyles } from '../../../components/common/layoutStyles';
-import { BAND_DETAILS, BANDS, MAX_SCORE, type TestResult } from '../../../domain/selfTest';
+import {
+  BAND_DETAILS,
+  BANDS,
+  formatBandRange,
+  MAX_SCORE,
+  type TestResult,
+} from '../../../domain/selfTest';
 import { SPACE } from '../../../theme/metrics';
 import { FIXED_COLORS } from '../../../theme/palette';
 import { usePalette } from '../../../theme/ThemeContext';
@@ -57,7 +63,7 @@ export function ScoreSummary({ result }: { result: TestResult }): ReactElement {
               isCentered
               style={layoutStyles.fill}
             >
-              {`${BAND_DETAILS[band].minScore}–${BAND_DETAILS[band].maxScore}`}
+              {formatBandRange(band)}
             </AppText>
           ))}
         </View>

@@ -24,8 +24,10 @@ export function DeleteEntryButton({ entry, guard, onDelete }: Props): ReactEleme
   }
 
   async function restoreEntry(): Promise<void> {
-    // The toast holds the only copy of the entry, so a failed write must offer it again.
-    if (!(await commitAction(saveEntry(entry)))) {
+    if (await commitAction(saveEntry(entry))) {
+      showToast({ message: 'Entry restored' });
+    } else {
+      // The toast holds the only copy of the entry, so a failed write must offer it again.
       offerUndo();
     }
   }

@@ -14,9 +14,11 @@ import { FilterPanel } from './FilterPanel';
 interface Props {
   matchCount: number;
   entryCount: number;
+  /** Called when the search field gains focus or the panel is toggled. */
+  onActivate(): void;
 }
 
-export function FilterControls({ matchCount, entryCount }: Props): ReactElement {
+export function FilterControls({ matchCount, entryCount, onActivate }: Props): ReactElement {
   const { filter } = useDiaryFilter();
   const { updateFilter } = useDiaryFilterActions();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
@@ -28,6 +30,7 @@ export function FilterControls({ matchCount, entryCount }: Props): ReactElement 
           <SearchField
             label="Search entries"
             value={filter.query}
+            onFocus={onActivate}
             onChangeText={query => updateFilter({ query })}
           />
         </View>
@@ -37,7 +40,10 @@ export function FilterControls({ matchCount, entryCount }: Props): ReactElement 
           icon="tune-variant"
           isSelected={isPanelOpen || filter.moods.length + filter.tags.length > 0}
           isExpanded={isPanelOpen}
-          onPress={() => setIsPanelOpen(!isPanelOpen)}
+          onPress={() => {
+            setIsPanelOpen(!isPanelOpen);
+            onActivate();
+          }}
         />
       </View>
       {isPanelOpen && <FilterPanel />}
