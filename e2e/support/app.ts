@@ -53,7 +53,7 @@ export async function fillTextBox(page: Page, name: string, text: string) {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-export async function waitForHome(page: Page) {
+async function waitForHome(page: Page) {
   await expect(getButton(page, 'Settings')).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-export type TaskQueue = <T>(task: () => Promise<T>) => Promise<T>;
+type TaskQueue = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that runs tasks one at a time, in call order, even after a rejection. */
 export function createTaskQueue(): TaskQueue {

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { isExists } from 'date-fns/isExists';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
@@ -15,15 +15,17 @@ export type Timestamp = string;
 
 export const EARLIEST_DAY: DayKey = '1970-01-01';
 
-function isParsableTimestamp(value: string): boolean {
-  const year = Number(value.slice(0, 4));
-  const monthIndex = Number(value.slice(5, 7)) - 1;
-  const dayOfMonth = Number(value.slice(8, 10));
-  return isExists(year, monthIndex, dayOfMonth) && !Number.isNaN(Date.parse(value));
+function isTimestamp(value: unknown): boolean {
+  if (typeof value !== 'string' || !v.ISO_TIMESTAMP_REGEX.test(value)) {
+    return false;
+  }
+  // The pattern and `Date.parse` both accept 31 February. Only days after the 28th can be absent.
+  const isExistingDay = value.slice(8, 10) <= '28' || isValid(parseISO(getDayKey(value)));
+  return isExistingDay && !Number.isNaN(Date.parse(value));
 }
 
-// `isoTimestamp` checks only the pattern, so it accepts 31 February.
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.check(isParsableTimestamp));
+// One check instead of a pipe, because a load runs it twice for each diary entry.
+export const timestampSchema = v.custom<Timestamp>(isTimestamp);
 
 export function toTimestamp(date: Date): Timestamp {
   return format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");

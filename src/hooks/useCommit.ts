@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useDatabase } from '../store/DatabaseContext';
 import { useTaskRunner } from './useTaskRunner';
 
-export const SAVE_FAILED_MESSAGE = "Couldn't save. Please try again.";
+const SAVE_FAILED_MESSAGE = "Couldn't save. Please try again.";
 
 /** Returns a function that stores an action and resolves to whether it succeeded. */
 export function useCommit(): (action: Action) => Promise<boolean> {

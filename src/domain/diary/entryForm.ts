@@ -22,7 +22,7 @@ export interface EntryPresets {
   thoughtId?: string;
 }
 
-export interface EntryErrors {
+interface EntryErrors {
   mood: string | null;
   createdAt: string | null;
 }

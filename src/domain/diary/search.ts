@@ -1,7 +1,7 @@
 import { collapseWhitespace, foldCase, truncateText } from '../text';
 import type { DiaryEntry } from './entry';
 
-export interface Passage {
+interface Passage {
   before: string;
   match: string;
   after: string;

@@ -29,7 +29,7 @@ export interface MoodPeriod {
   average: number | null;
 }
 
-export interface TagSummary {
+interface TagSummary {
   tag: FeelingTag;
   entryCount: number;
   average: number | null;

@@ -1,7 +1,7 @@
 /** Keeps each stored value far below the 2 MB that Android's SQLite cursor can read. */
 const MAX_PAGE_LENGTH = 64_000;
 
-export interface Page {
+interface Page {
   /** Null until the page is assigned a storage key. */
   pageNumber: number | null;
   records: readonly unknown[];
@@ -13,8 +13,16 @@ export interface StoredPage extends Page {
   pageNumber: number;
 }
 
+// Runs over every record on each save. Without a JIT, a loop is much faster than a callback.
 function matchesAtIndex(page: Page, records: readonly unknown[], startIndex: number): boolean {
-  return page.records.every((record, offset) => record === records[startIndex + offset]);
+  const pageRecords = page.records;
+  const recordCount = pageRecords.length;
+  for (let offset = 0; offset < recordCount; offset += 1) {
+    if (pageRecords[offset] !== records[startIndex + offset]) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** Two stored pages are never merged, because that would rewrite unchanged data. */

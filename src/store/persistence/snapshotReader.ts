@@ -16,7 +16,7 @@ import {
 
 const PROBE_BATCH_SIZE = 128;
 
-export interface Snapshot {
+interface Snapshot {
   head: Head;
   pagesByList: Map<string, StoredPage[]>;
   highWaterMark: number;
