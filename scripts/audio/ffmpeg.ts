@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-
 import { SAMPLE_RATE, type StereoBuffer } from './dsp/buffer';
 
 export interface FileMeasurement {

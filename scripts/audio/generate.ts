@@ -2,7 +2,6 @@
 // Run from the repository root: npx tsx scripts/audio/generate.ts
 import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-
 import { applyFades, type StereoBuffer } from './dsp/buffer';
 import { createRandomGenerator, type RandomGenerator } from './dsp/random';
 import { encodeMp3, measureBufferLoudness, measureFile } from './ffmpeg';

@@ -2,7 +2,6 @@
 // Run from the repository root: npx tsx scripts/illustrations/render.ts
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import sharp, { type JpegOptions } from 'sharp';
 
 const SOURCE_DIRECTORY = 'scripts/illustrations';

@@ -2,8 +2,8 @@ import { createStereoBuffer, mixSamples, type StereoBuffer } from '../dsp/buffer
 import { interpolateLinear } from '../dsp/envelope';
 import type { RandomGenerator } from '../dsp/random';
 import { applyReverb } from '../dsp/reverb';
-import { renderTone, type Instrument } from '../dsp/tone';
-import { BEATS_PER_BAR, SCORE, type Bar } from './bellsScore';
+import { type Instrument, renderTone } from '../dsp/tone';
+import { type Bar, BEATS_PER_BAR, SCORE } from './bellsScore';
 
 const BAR_SEC = 5.375;
 const BEAT_SEC = BAR_SEC / BEATS_PER_BAR;

@@ -1,9 +1,9 @@
 import { createStereoBuffer, mixSamples, renderSamples, type StereoBuffer } from '../dsp/buffer';
 import {
   createRandomEnvelope,
+  type Envelope,
   getAttackReleaseLevel,
   interpolateLinear,
-  type Envelope,
 } from '../dsp/envelope';
 import { createNoiseGenerator } from '../dsp/noise';
 import { getPoissonInterval, type RandomGenerator } from '../dsp/random';

@@ -3,7 +3,7 @@ import { getAttackReleaseLevel, interpolateLinear } from '../dsp/envelope';
 import { createNoiseGenerator } from '../dsp/noise';
 import type { RandomGenerator } from '../dsp/random';
 import { applyReverb } from '../dsp/reverb';
-import { renderTone, type Instrument, type Pitch } from '../dsp/tone';
+import { type Instrument, type Pitch, renderTone } from '../dsp/tone';
 
 const INHALE_SEC = 4;
 const EXHALE_SEC = 6;
