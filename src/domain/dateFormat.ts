@@ -28,7 +28,10 @@ export function formatDayInContext(day: DayKey, style: DayStyle, today: DayKey):
 
 export function formatDayRange(firstDay: DayKey, lastDay: DayKey, today: DayKey): string {
   const style = today.startsWith(firstDay.slice(0, 4)) ? 'dayMonth' : 'dayMonthYear';
-  return `${formatDay(firstDay, style)} – ${formatDay(lastDay, style)}`;
+  // No-break spaces make a narrow line wrap between the dates, not inside one.
+  return [firstDay, lastDay]
+    .map(day => formatDay(day, style).replaceAll(' ', '\u00A0'))
+    .join(' – ');
 }
 
 export function formatRelativeDay(day: DayKey, today: DayKey): string {

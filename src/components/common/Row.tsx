@@ -97,9 +97,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.lg,
     borderRadius: RADIUS.card,
   },
-  itemBeforeAccessory: { paddingRight: SPACE.sm },
+  itemBeforeAccessory: { paddingRight: SPACE.xs },
   itemContainer: { alignItems: 'center', marginVertical: 0 },
-  itemContent: { flex: 1, paddingLeft: SPACE.md },
+  itemContent: { flex: 1, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   text: { rowGap: SPACE.xs },
   accessory: { marginRight: SPACE.md },
 });

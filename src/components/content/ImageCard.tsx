@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTwoColumn } from '../../hooks/useLayout';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
@@ -19,10 +20,11 @@ interface Props {
 
 export function ImageCard({ imagePath, title, subtitle, accessory, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const aspectRatio = useIsTwoColumn() ? 2 : 4 / 3;
   return (
     <Card isFlush style={layoutStyles.grow}>
       <Touchable onPress={onPress} style={styles.button}>
-        <BundledImage path={imagePath} style={styles.image} />
+        <BundledImage path={imagePath} style={{ aspectRatio }} />
         <View style={styles.text}>
           <AppText preset="label">{title}</AppText>
           {subtitle !== undefined && (
@@ -39,7 +41,6 @@ export function ImageCard({ imagePath, title, subtitle, accessory, onPress }: Pr
 
 const useStyles = createStylesHook(palette => ({
   button: { flexGrow: 1, borderRadius: RADIUS.card },
-  image: { width: '100%', aspectRatio: 4 / 3 },
   text: { padding: SPACE.md },
   accessory: {
     position: 'absolute',

@@ -94,7 +94,7 @@ export function RegionNumbers({ region }: { region: CrisisRegion }): ReactElemen
           <AppText>
             If you are in danger right now,{' '}
             <AppText preset="strong" color={color} style={styles.emergencyNumber}>
-              call {emergency}
+              call&nbsp;{emergency}
             </AppText>
             .
           </AppText>

@@ -46,7 +46,11 @@ function Face({ mood, isSelected, onPress }: FaceProps): ReactElement {
       <Animated.View style={{ transform: [{ scale }] }}>
         <IconDisc {...MOOD_ICONS[mood]} size={48} />
       </Animated.View>
-      <AppText preset="caption" color={isSelected ? foreground : palette.secondaryText}>
+      <AppText
+        preset="caption"
+        color={isSelected ? foreground : palette.secondaryText}
+        style={styles.label}
+      >
         {MOOD_LABELS[mood]}
       </AppText>
     </Touchable>
@@ -84,16 +88,17 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+    justifyContent: 'space-around',
     marginHorizontal: -SPACE.sm,
   },
   face: {
     alignItems: 'center',
     gap: SPACE.xs,
-    // Just under a fifth, so that pixel rounding cannot wrap the row at normal text sizes.
-    minWidth: '19.8%',
+    // Under a fifth, which leaves room for the longest label on a narrow phone.
+    minWidth: '18.5%',
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
   },
+  label: { paddingHorizontal: SPACE.xs },
   selection: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADIUS.button },
 });

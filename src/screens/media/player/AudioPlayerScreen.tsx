@@ -46,5 +46,5 @@ export function AudioPlayerScreen({ route }: ScreenProps<'AudioPlayer'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, minHeight: 220, maxHeight: 560, borderRadius: RADIUS.dialog },
+  artwork: { flexGrow: 1, minHeight: 190, maxHeight: 560, borderRadius: RADIUS.dialog },
 });

@@ -8,7 +8,7 @@ import { useMotionDuration } from '../../../theme/ThemeContext';
 
 const MESSAGE = 'Thank you for saying so. You don’t have to be alone with these thoughts.';
 /** The height of the answers that stay visible above the help block after scrolling. */
-const ANSWERS_VISIBLE_HEIGHT = 220;
+const ANSWERS_VISIBLE_HEIGHT = 200;
 
 /** Scrolls itself into view once, because it appears below the fold on most phones. */
 export function SelfHarmHelp({

@@ -57,5 +57,5 @@ function MoodAndFeelingsCards({ mood, tags, moodError, onChange }: Props): React
 export const MoodAndFeelings = memo(MoodAndFeelingsCards);
 
 const styles = StyleSheet.create({
-  supportLink: { marginVertical: -SPACE.sm },
+  supportLink: { margin: -SPACE.sm, paddingHorizontal: 0 },
 });

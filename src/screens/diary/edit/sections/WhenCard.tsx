@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../../components/common/Button';
 import { Card } from '../../../../components/common/Card';
 import { DateChip, TimeChip } from '../../../../components/common/DateTimeChips';
@@ -47,7 +47,6 @@ function DateTimeCard({ createdAt, initialCreatedAt, error, onChange }: Props): 
           variant="tonal"
           isCompact
           onPress={() => setDateTime(shortcut.day, time)}
-          style={styles.shortcut}
         />
       </View>
       <FieldError message={error} />
@@ -57,7 +56,3 @@ function DateTimeCard({ createdAt, initialCreatedAt, error, onChange }: Props): 
 
 /** Memoised, so that a keystroke in the text field does not render these controls. */
 export const WhenCard = memo(DateTimeCard);
-
-const styles = StyleSheet.create({
-  shortcut: { marginLeft: 'auto' },
-});

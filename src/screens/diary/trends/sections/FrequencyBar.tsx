@@ -36,11 +36,14 @@ export function FrequencyBar({
     <Touchable
       aria-label={`${label}, ${formatEntryCount(entryCount)}${averageText && `, average mood ${averageText}`}`}
       onPress={() => openDiaryList(criteria)}
-      style={[layoutStyles.row, styles.row]}
+      style={styles.row}
     >
-      <View style={[layoutStyles.row, styles.label]}>
+      <View style={layoutStyles.row}>
         {icon}
-        <AppText>{label}</AppText>
+        <AppText style={layoutStyles.fill}>{label}</AppText>
+        <AppText preset="caption" isSecondary>
+          {`${formatInteger(entryCount)}${averageText && ` · ${averageText}`}`}
+        </AppText>
       </View>
       <View style={styles.track}>
         <View
@@ -50,22 +53,19 @@ export function FrequencyBar({
           ]}
         />
       </View>
-      <AppText preset="caption" isSecondary style={styles.value}>
-        {`${formatInteger(entryCount)}${averageText && ` · ${averageText}`}`}
-      </AppText>
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(palette => ({
+  // The bar has its own line, so that every track is equally long at any text size.
   row: {
-    minHeight: MIN_TARGET_SIZE,
+    gap: 2,
     marginHorizontal: -SPACE.sm,
-    paddingHorizontal: SPACE.sm,
+    padding: SPACE.sm,
+    paddingTop: 2,
     borderRadius: RADIUS.field,
   },
-  label: { minWidth: 92 },
-  track: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.sunken },
-  bar: { height: 10, borderRadius: RADIUS.pill },
-  value: { minWidth: 56, textAlign: 'right' },
+  track: { borderRadius: RADIUS.pill, backgroundColor: palette.sunken },
+  bar: { height: SPACE.sm, borderRadius: RADIUS.pill },
 }));
