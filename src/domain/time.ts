@@ -89,15 +89,3 @@ export function moveTimestamp(original: Timestamp, day: DayKey, time: ClockTime)
   }
   return toTimestamp(toLocalDate(day, time));
 }
-
-/** Sorts by instant, descending. Of two equal instants, the record added later comes first. */
-export function sortNewestFirst<T>(
-  records: readonly T[],
-  getTimestamp: (record: T) => Timestamp,
-): T[] {
-  return records
-    .map(record => ({ record, instant: Date.parse(getTimestamp(record)) }))
-    .reverse()
-    .sort((left, right) => right.instant - left.instant)
-    .map(({ record }) => record);
-}

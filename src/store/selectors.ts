@@ -1,20 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { summariseActivities } from '../domain/activities/helpfulness';
-import { groupEntriesByDay } from '../domain/diary/trends';
-import { sortNewestFirst } from '../domain/time';
+import type { DiaryEntry } from '../domain/diary/entry';
+import { createIncrementalSorter, sortNewestFirst } from '../domain/sorting';
 import type { RootState } from './rootReducer';
 
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 const createAppSelector = createSelector.withTypes<RootState>();
 
-export const selectEntriesNewestFirst = createAppSelector([state => state.diaryEntries], entries =>
-  sortNewestFirst(entries, entry => entry.createdAt),
+export const selectEntriesNewestFirst = createAppSelector(
+  [state => state.diaryEntries],
+  createIncrementalSorter<DiaryEntry>(entry => entry.createdAt),
 );
-
-/** Each day's entries are ordered newest first. */
-export const selectEntriesByDay = createAppSelector([selectEntriesNewestFirst], groupEntriesByDay);
 
 export const selectResultsNewestFirst = createAppSelector([state => state.testResults], results =>
   sortNewestFirst(results, result => result.takenAt),

@@ -2,14 +2,7 @@ import fc from 'fast-check';
 import { THOUGHTS } from '../../src/content/thoughtList';
 import { getThoughtForDay } from '../../src/domain/content/thought';
 import { getNextReminderDate } from '../../src/domain/reminder';
-import {
-  moveTimestamp,
-  shiftDay,
-  sortNewestFirst,
-  toClockTime,
-  toDayKey,
-  toTimestamp,
-} from '../../src/domain/time';
+import { moveTimestamp, shiftDay, toClockTime, toDayKey, toTimestamp } from '../../src/domain/time';
 
 const dateArbitrary = fc.date({
   min: new Date('2010-01-01'),
@@ -19,11 +12,6 @@ const dateArbitrary = fc.date({
 
 test('a timestamp carries the local UTC offset', () => {
   expect(toTimestamp(new Date('2027-06-30T23:30:00Z'))).toBe('2027-07-01T00:30:00.000+01:00');
-});
-
-test('records sort by instant, not by clock time', () => {
-  const [tokyo, losAngeles] = ['2027-03-10T08:00:00+09:00', '2027-03-09T20:00:00-08:00'];
-  expect(sortNewestFirst([losAngeles, tokyo], timestamp => timestamp)).toEqual([losAngeles, tokyo]);
 });
 
 describe('moveTimestamp', () => {

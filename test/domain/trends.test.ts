@@ -3,17 +3,12 @@ import { listCalendarWeeks } from '../../src/domain/diary/calendar';
 import {
   computeMovingAverages,
   computePeriodChange,
-  groupEntriesByDay,
   summarisePeriod,
   summariseTags,
 } from '../../src/domain/diary/trends';
 import { createEntriesByDay, createEntry } from '../support/records';
 
-function groupMoods(moodsByDay) {
-  return groupEntriesByDay(createEntriesByDay(moodsByDay));
-}
-
-const MONDAY_AND_WEDNESDAY = groupMoods({ '2027-01-04': [1, 1, 4], '2027-01-06': [5] });
+const MONDAY_AND_WEDNESDAY = createEntriesByDay({ '2027-01-04': [1, 1, 4], '2027-01-06': [5] });
 
 test('a day without entries is a gap', () => {
   const { days } = summarisePeriod(MONDAY_AND_WEDNESDAY, '2027-01-06', 3);
@@ -30,10 +25,8 @@ test.each([
   ['the earlier period is empty', { '2026-12-24': [2], '2027-01-01': [5] }, null],
   ['the later period is empty', { '2026-12-31': [2] }, null],
 ])('the change over seven days when %s', (_name, moodsByDay, expected) => {
-  const entriesByDay = groupMoods(moodsByDay);
-  expect(computePeriodChange(entriesByDay, summarisePeriod(entriesByDay, '2027-01-07', 7))).toBe(
-    expected,
-  );
+  const entries = createEntriesByDay(moodsByDay);
+  expect(computePeriodChange(entries, summarisePeriod(entries, '2027-01-07', 7))).toBe(expected);
 });
 
 test('a tag has an average from three entries up', () => {
@@ -72,7 +65,7 @@ test('the period average agrees with a plain reference at any UTC offset', () =>
       const entries = samples.map(({ dayOfMonth, mood, time }) =>
         createEntry({ mood, createdAt: `2026-10-${dayOfMonth}T${time}` }),
       );
-      const period = summarisePeriod(groupEntriesByDay(entries), '2026-10-29', 14);
+      const period = summarisePeriod(entries, '2026-10-29', 14);
       expect(period.loggedDays).toHaveLength(dailyMeans.length);
       expect(period.average).toBeCloseTo(getMean(dailyMeans), 10);
     }),
@@ -84,5 +77,5 @@ test.each([
   ['US', '2026-12-27'],
   ['EG', '2026-12-26'],
 ])('the calendar of January 2027 in %s starts on %s', (countryCode, expected) => {
-  expect(listCalendarWeeks('2027-01-01', countryCode)[0][0]).toBe(expected);
+  expect(listCalendarWeeks([], '2027-01-01', countryCode)[0][0].day).toBe(expected);
 });

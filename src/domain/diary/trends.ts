@@ -9,8 +9,6 @@ export const MIN_CHART_POINT_COUNT = 2;
 const MIN_ENTRY_COUNT_FOR_TAG_AVERAGE = 3;
 const MOVING_AVERAGE_RADIUS = 7;
 
-export type EntriesByDay = ReadonlyMap<DayKey, readonly DiaryEntry[]>;
-
 export interface DailyMood {
   day: DayKey;
   /** Null on a day without entries. */
@@ -35,10 +33,6 @@ interface TagSummary {
   average: number | null;
 }
 
-export function groupEntriesByDay(entries: readonly DiaryEntry[]): EntriesByDay {
-  return groupByKey(entries, entry => getDayKey(entry.createdAt));
-}
-
 function computeMeanMood(entries: readonly DiaryEntry[]): number | null {
   return computeMean(entries.map(entry => entry.mood));
 }
@@ -51,19 +45,22 @@ function computeMeanOfDays(days: readonly DailyMood[]): number | null {
   return computeMean(days.filter(isLoggedDay).map(day => day.average));
 }
 
-export function summariseDay(entriesByDay: EntriesByDay, day: DayKey): DailyMood {
-  const entries = entriesByDay.get(day) ?? [];
-  return { day, entries, average: computeMeanMood(entries) };
-}
-
 export function summarisePeriod(
-  entriesByDay: EntriesByDay,
+  entries: readonly DiaryEntry[],
   lastDay: DayKey,
   dayCount: number,
 ): MoodPeriod {
-  const days = listDays(lastDay, dayCount).map(day => summariseDay(entriesByDay, day));
+  const firstDay = shiftDay(lastDay, 1 - dayCount);
+  const endDay = shiftDay(lastDay, 1);
+  // A timestamp starts with its day key, so a string comparison selects the range.
+  const inRange = entries.filter(({ createdAt }) => createdAt >= firstDay && createdAt < endDay);
+  const groups = groupByKey(inRange, entry => getDayKey(entry.createdAt));
+  const days = listDays(lastDay, dayCount).map<DailyMood>(day => {
+    const dayEntries = groups.get(day) ?? [];
+    return { day, entries: dayEntries, average: computeMeanMood(dayEntries) };
+  });
   return {
-    firstDay: shiftDay(lastDay, 1 - dayCount),
+    firstDay,
     lastDay,
     days,
     loggedDays: days.filter(isLoggedDay),
@@ -72,8 +69,11 @@ export function summarisePeriod(
 }
 
 /** Returns null unless both `period` and the equally long period before it have entries. */
-export function computePeriodChange(entriesByDay: EntriesByDay, period: MoodPeriod): number | null {
-  const previous = summarisePeriod(entriesByDay, shiftDay(period.firstDay, -1), period.days.length);
+export function computePeriodChange(
+  entries: readonly DiaryEntry[],
+  period: MoodPeriod,
+): number | null {
+  const previous = summarisePeriod(entries, shiftDay(period.firstDay, -1), period.days.length);
   return period.average === null || previous.average === null
     ? null
     : period.average - previous.average;
@@ -103,8 +103,10 @@ export function findNearestLoggedDay(period: MoodPeriod, dayIndex: number): Logg
 }
 
 /** Returns the first day with an entry, or `today` if none is earlier. */
-export function findFirstLoggedDay(entriesByDay: EntriesByDay, today: DayKey): DayKey {
-  return [...entriesByDay.keys()].reduce((first, day) => (day < first ? day : first), today);
+export function findFirstLoggedDay(entries: readonly DiaryEntry[], today: DayKey): DayKey {
+  return getDayKey(
+    entries.reduce((first, { createdAt }) => (createdAt < first ? createdAt : first), today),
+  );
 }
 
 export function countMoods(entries: readonly DiaryEntry[]): { mood: Mood; entryCount: number }[] {

@@ -14,8 +14,8 @@ import {
 import type { ActivityLog } from '../../../domain/activities/activityLog';
 import { findById } from '../../../domain/collections';
 import { createId } from '../../../domain/id';
+import { sortNewestFirst } from '../../../domain/sorting';
 import { exceedsLength } from '../../../domain/text';
-import { sortNewestFirst } from '../../../domain/time';
 import { useCommit } from '../../../hooks/useCommit';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppSelector } from '../../../store/selectors';

@@ -60,7 +60,8 @@ export function ActivitiesScreen(): ReactElement {
       fab={<Fab label="New activity" onPress={() => navigation.navigate('ActivityEdit')} />}
       list={{
         data: active,
-        keyExtractor: ({ activity }) => activity.id,
+        // Rows hold no state, so index keys let a new order update them instead of remounting.
+        keyExtractor: (_summary, index) => String(index),
         renderItem: renderActivity,
         ListHeaderComponent: active.length > 0 ? orderSwitch : null,
         ListEmptyComponent: emptyState,

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/diary/trends';
 import { shiftDay } from '../../../domain/time';
 import { useToday } from '../../../hooks/useClock';
-import { selectEntriesByDay, useAppSelector } from '../../../store/selectors';
+import { selectEntriesNewestFirst, useAppSelector } from '../../../store/selectors';
 import { FeelingsCard, MoodsCard } from './sections/FrequencyCards';
 import { MoodCalendar } from './sections/MoodCalendar';
 import { PeriodChart } from './sections/PeriodChart';
@@ -28,15 +28,12 @@ const RANGE_OPTIONS = [
 
 export function TrendsScreen(): ReactElement {
   const today = useToday();
-  const entriesByDay = useAppSelector(selectEntriesByDay);
+  const entries = useAppSelector(selectEntriesNewestFirst);
   const [{ dayCount, periodsAgo }, setRange] = useState({ dayCount: 30, periodsAgo: 0 });
-  const firstLoggedDay = useMemo(
-    () => findFirstLoggedDay(entriesByDay, today),
-    [entriesByDay, today],
-  );
+  const firstLoggedDay = useMemo(() => findFirstLoggedDay(entries, today), [entries, today]);
 
-  const period = summarisePeriod(entriesByDay, shiftDay(today, -periodsAgo * dayCount), dayCount);
-  const entries = period.loggedDays.flatMap(day => day.entries);
+  const period = summarisePeriod(entries, shiftDay(today, -periodsAgo * dayCount), dayCount);
+  const periodEntries = period.loggedDays.flatMap(day => day.entries);
 
   return (
     <Screen header={{ title: 'Trends' }}>
@@ -58,11 +55,11 @@ export function TrendsScreen(): ReactElement {
           </Heading>
         </Stepper>
         <PeriodChart period={period} />
-        <PeriodFigures period={period} change={computePeriodChange(entriesByDay, period)} />
+        <PeriodFigures period={period} change={computePeriodChange(entries, period)} />
       </Card>
-      <FeelingsCard entries={entries} />
-      <MoodsCard entries={entries} />
-      <MoodCalendar entriesByDay={entriesByDay} today={today} />
+      <FeelingsCard entries={periodEntries} />
+      <MoodsCard entries={periodEntries} />
+      <MoodCalendar entries={entries} today={today} />
     </Screen>
   );
 }

@@ -50,6 +50,7 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
       list={{
         data: results,
         renderItem: renderResult,
+        initialNumToRender: 6,
         ListHeaderComponent: hasResults ? chartCard : null,
         ListEmptyComponent: emptyState,
       }}

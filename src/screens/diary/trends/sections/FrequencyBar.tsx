@@ -6,7 +6,7 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { formatEntryCount } from '../../../../domain/diary/entry';
 import type { DiaryFilter } from '../../../../domain/diary/filter';
 import { formatAverage, formatInteger } from '../../../../domain/numbers';
-import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../../../theme/metrics';
+import { RADIUS, SPACE } from '../../../../theme/metrics';
 import { createStylesHook } from '../../../../theme/ThemeContext';
 import { useOpenDiaryList } from '../../useOpenDiaryList';
 

@@ -5,7 +5,7 @@ import { Card } from '../../../../components/common/Card';
 import { layoutStyles } from '../../../../components/common/layoutStyles';
 import { formatDay } from '../../../../domain/dateFormat';
 import { listCalendarWeeks, shiftMonth } from '../../../../domain/diary/calendar';
-import { type EntriesByDay, summariseDay } from '../../../../domain/diary/trends';
+import type { DiaryEntry } from '../../../../domain/diary/entry';
 import { type DayKey, EARLIEST_DAY, getMonthStart } from '../../../../domain/time';
 import { useServices } from '../../../../services/ServicesContext';
 import { MIN_TARGET_SIZE, SPACE } from '../../../../theme/metrics';
@@ -13,7 +13,7 @@ import { CalendarDay } from './CalendarDay';
 import { Stepper } from './Stepper';
 
 interface Props {
-  entriesByDay: EntriesByDay;
+  entries: readonly DiaryEntry[];
   today: DayKey;
 }
 
@@ -21,11 +21,11 @@ const GRID_INSET = 6;
 /** In a narrower window, seven touch targets fit only if the card spans the whole width. */
 const INSET_CARD_MIN_WIDTH = 7 * MIN_TARGET_SIZE + 2 * (GRID_INSET + SPACE.lg);
 
-function MonthCard({ entriesByDay, today }: Props): ReactElement {
+function MonthCard({ entries, today }: Props): ReactElement {
   const { locale } = useServices();
   const isFullWidth = useWindowDimensions().width < INSET_CARD_MIN_WIDTH;
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
-  const weeks = listCalendarWeeks(monthStart, locale.getCountry());
+  const weeks = listCalendarWeeks(entries, monthStart, locale.getCountry());
 
   return (
     <Card style={isFullWidth && styles.fullWidthCard}>
@@ -39,18 +39,18 @@ function MonthCard({ entriesByDay, today }: Props): ReactElement {
       </Stepper>
       <View style={styles.grid}>
         <View aria-hidden testID="calendar-weekdays" style={styles.week}>
-          {weeks[0]?.map(day => (
+          {weeks[0]?.map(({ day }) => (
             <AppText key={day} preset="caption" isSecondary isCentered style={layoutStyles.fill}>
               {formatDay(day, 'weekdayInitial')}
             </AppText>
           ))}
         </View>
         {weeks.map(week => (
-          <View key={week[0]} style={styles.week}>
-            {week.map(day => (
-              <View key={day} style={layoutStyles.fill}>
-                {getMonthStart(day) === monthStart && (
-                  <CalendarDay summary={summariseDay(entriesByDay, day)} today={today} />
+          <View key={week[0]?.day} style={styles.week}>
+            {week.map(summary => (
+              <View key={summary.day} style={layoutStyles.fill}>
+                {getMonthStart(summary.day) === monthStart && (
+                  <CalendarDay summary={summary} today={today} />
                 )}
               </View>
             ))}
