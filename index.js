@@ -14,12 +14,12 @@ import { mediaAssets } from './src/device/mediaAssets';
 import { networkState } from './src/device/networkState';
 import { registerBackgroundHandler, reminders } from './src/device/reminders';
 import { sharing } from './src/device/sharing';
-import { storage } from './src/device/storage';
+import { errorLogStorage, storage } from './src/device/storage';
 
 /** @type {import('./src/services/services').Services} */
 const services = {
   storage,
-  errorReporter: createErrorLog(storage),
+  errorReporter: createErrorLog(errorLogStorage),
   locale,
   links,
   clipboard,
