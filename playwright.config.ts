@@ -2,7 +2,6 @@ import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './scripts/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4179);
-const outputDirectory = `../build/web-${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,10 +21,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: {
-    command: [
-      `vite build --logLevel error --outDir ${outputDirectory}`,
-      `vite preview --outDir ${outputDirectory} --host 127.0.0.1 --port ${port} --strictPort`,
-    ].join(' && '),
+    command: `vite build --logLevel error && vite preview --host 127.0.0.1 --port ${port} --strictPort`,
     url: `http://127.0.0.1:${port}`,
     timeout: 180_000,
   },

@@ -8,6 +8,7 @@ import { locale } from '../src/device/locale';
 import { networkState } from '../src/device/networkState';
 import type { Services } from '../src/services/services';
 import { loadFonts, mediaAssets, preloadMediaAssets } from './assets';
+import { suppressClicksAfterDrag } from './dragClicks';
 import { restoreLaunchAppearance } from './launchAppearance';
 import { linking } from './linking';
 import { confineFocusToActiveScreen } from './screenFocus';
@@ -38,6 +39,7 @@ const services: Services = {
 
 enableScreens();
 confineFocusToActiveScreen();
+suppressClicksAfterDrag();
 restoreLaunchAppearance();
 await Promise.all([loadFonts(), seedEmptyStorage(storage, switches.get('sample'))]);
 createRoot(document.getElementById('root')!).render(<App services={services} linking={linking} />);

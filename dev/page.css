@@ -39,3 +39,10 @@ textarea {
   opacity: 0;
   cursor: pointer;
 }
+
+/* The app draws its own focus state for text fields, and a title takes the focus only to be read. */
+input,
+textarea,
+[tabindex='-1'] {
+  outline: none;
+}

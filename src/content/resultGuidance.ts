@@ -69,11 +69,14 @@ export function describeScoreChange(
   result: TestResult,
   previous: TestResult,
 ): { comparison: string; meaning: string } {
+  if (result.selfHarmFlag) {
+    // "Lower" could read as reassurance.
+    return {
+      comparison: `Your score was ${previous.score}`,
+      meaning:
+        'Whatever the change, please talk to someone about your answer to the last question.',
+    };
+  }
   const scoreChange = result.score - previous.score;
-  return {
-    comparison: formatComparison(scoreChange),
-    meaning: result.selfHarmFlag
-      ? 'Whatever the change, please talk to someone about your answer to the last question.'
-      : explainChange(scoreChange),
-  };
+  return { comparison: formatComparison(scoreChange), meaning: explainChange(scoreChange) };
 }

@@ -6,7 +6,7 @@ import { createRequiredContext } from '../services/requiredContext';
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
 
-interface ToastOptions {
+export interface ToastOptions {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress(): void };
@@ -24,6 +24,8 @@ interface ToastState {
 interface ToastActions {
   showToast(options: ToastOptions): void;
   dismissToast(id: string): void;
+  /** Dismisses the toast that has no action. */
+  dismissMessage(): void;
   /** Counts a modal as open until the returned function is called. */
   registerModal(): () => void;
 }
@@ -57,6 +59,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         AccessibilityInfo.announceForAccessibility(toast.message);
       },
       dismissToast: id => setToasts(current => current.filter(toast => toast.id !== id)),
+      dismissMessage: () => setToasts(current => current.filter(toast => toast.action)),
       registerModal: () => {
         setOpenModalCount(count => count + 1);
         return () => setOpenModalCount(count => count - 1);

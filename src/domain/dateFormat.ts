@@ -1,5 +1,12 @@
 import { format } from 'date-fns/format';
-import { type ClockTime, type DayKey, EARLIEST_DAY, shiftDay, toLocalDate } from './time';
+import {
+  type ClockTime,
+  type DayKey,
+  type DayRange,
+  EARLIEST_DAY,
+  shiftDay,
+  toLocalDate,
+} from './time';
 
 const DAY_PATTERNS = {
   dayOfMonth: 'd',
@@ -26,12 +33,11 @@ export function formatDayInContext(day: DayKey, style: DayStyle, today: DayKey):
   return today.startsWith(year) ? formatDay(day, style) : `${formatDay(day, style)} ${year}`;
 }
 
-export function formatDayRange(firstDay: DayKey, lastDay: DayKey, today: DayKey): string {
+export function formatDayRange({ firstDay, lastDay }: DayRange, today: DayKey): string {
   const style = today.startsWith(firstDay.slice(0, 4)) ? 'dayMonth' : 'dayMonthYear';
+  const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
   // No-break spaces make a narrow line wrap between the dates, not inside one.
-  return [firstDay, lastDay]
-    .map(day => formatDay(day, style).replaceAll(' ', '\u00A0'))
-    .join(' – ');
+  return days.map(day => formatDay(day, style).replaceAll(' ', '\u00A0')).join(' – ');
 }
 
 export function formatRelativeDay(day: DayKey, today: DayKey): string {

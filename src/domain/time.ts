@@ -13,6 +13,12 @@ export type ClockTime = string;
 /** An ISO 8601 date-time that carries the UTC offset at which it was written. */
 export type Timestamp = string;
 
+/** Both days are included. */
+export interface DayRange {
+  firstDay: DayKey;
+  lastDay: DayKey;
+}
+
 export const EARLIEST_DAY: DayKey = '1970-01-01';
 
 function isTimestamp(value: unknown): boolean {

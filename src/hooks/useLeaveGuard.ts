@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Action } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
+import { type ToastOptions, useToast } from '../contexts/ToastContext';
 import { useCommit } from './useCommit';
 import { useExclusiveTask } from './useExclusiveTask';
 
@@ -12,8 +13,8 @@ export interface LeaveGuard {
   confirmLeave(): void;
   /** Runs `navigate` without confirmation. */
   leaveRoute(navigate: () => void): void;
-  /** Stores `action`, and on success runs `navigate` without confirmation. The default is Back. */
-  commitAndLeave(action: Action, navigate?: () => void): Promise<void>;
+  /** Stores `action`. On success, shows `toast` and runs `navigate`, which defaults to Back. */
+  commitAndLeave(action: Action, toast: ToastOptions, navigate?: () => void): Promise<void>;
   /** True from a successful commit or a confirmation until the screen unmounts. */
   isLeaving: boolean;
 }
@@ -22,9 +23,13 @@ export interface LeaveGuard {
 export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const commitAction = useCommit();
+  const { showToast, dismissMessage } = useToast();
   const { isRunning, runExclusive } = useExclusiveTask();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [exit, setExit] = useState<{ navigate(): void } | null>(null);
+
+  // "Entry saved" from an earlier form must not appear to describe this one.
+  useEffect(dismissMessage, [dismissMessage]);
 
   usePreventRemove(hasUnsavedChanges && exit === null, ({ data }) => setBlockedAction(data.action));
 
@@ -49,10 +54,13 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
         leaveRoute(() => navigation.dispatch(blockedAction));
       }
     },
-    commitAndLeave: (action, navigate = navigation.goBack) =>
+    commitAndLeave: (action, toast, navigate = navigation.goBack) =>
       runExclusive(async () => {
         if (await commitAction(action)) {
-          leaveRoute(navigate);
+          leaveRoute(() => {
+            showToast(toast);
+            navigate();
+          });
         }
       }),
   };

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import type { Animated } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimation } from './useAnimation';
@@ -16,20 +15,13 @@ interface Swipe {
   gesture: ReturnType<typeof usePanGesture>;
   /** Follows the finger, and eases back to 0 on release. */
   translateX: Animated.Value;
-  /** For a pressable inside the swiped view. Calls `onTap`, except on the release of a drag. */
-  handlePress(): void;
 }
 
-export function useSwipe(onSwipe: (direction: 'left' | 'right') => void, onTap: () => void): Swipe {
+export function useSwipe(onSwipe: (direction: 'left' | 'right') => void): Swipe {
   const [translateX, animateTo] = useAnimation(0);
-  const isDragging = useRef(false);
-
   const gesture = usePanGesture({
     ...HORIZONTAL_PAN_OPTIONS,
-    onUpdate: event => {
-      isDragging.current = true;
-      translateX.setValue(event.translationX);
-    },
+    onUpdate: event => translateX.setValue(event.translationX),
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const isSwipe =
         Math.abs(translationX) > SWIPE_DISTANCE || Math.abs(velocityX) > SWIPE_VELOCITY;
@@ -37,18 +29,7 @@ export function useSwipe(onSwipe: (direction: 'left' | 'right') => void, onTap: 
         onSwipe(translationX < 0 ? 'left' : 'right');
       }
       animateTo(0);
-      // A mouse delivers its click after the gesture ends, in the same task.
-      setTimeout(() => {
-        isDragging.current = false;
-      }, 0);
     },
   });
-
-  function handlePress(): void {
-    if (!isDragging.current) {
-      onTap();
-    }
-  }
-
-  return { gesture, translateX, handlePress };
+  return { gesture, translateX };
 }

@@ -29,6 +29,12 @@ import { ModuleTabs } from './ModuleTabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 the back gesture spans the screen, and would capture the app's own swipes.
+  fullScreenGestureEnabled: false,
+};
+
 // A route, not a Modal, because keyboard events are unreliable inside a Modal on Android.
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
@@ -42,7 +48,7 @@ export function RootStack(): ReactElement {
   const [isAccepted, setIsAccepted] = useState(store.getState().settings.disclaimerAccepted);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
       {isAccepted ? (
         <>
           <Stack.Screen name="Tabs" component={ModuleTabs} />

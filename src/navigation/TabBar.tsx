@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { Route } from '@react-navigation/native';
+import { type Route, useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { useColumnPadding } from '../hooks/useLayout';
@@ -25,6 +26,7 @@ const TAB_ICONS: Record<keyof TabParams, { active: IconName; inactive: IconName 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const isFocused = useIsFocused();
   const columnPadding = useColumnPadding('wide');
 
   function selectTab(route: Route<string>): void {
@@ -59,6 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
+      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

@@ -78,7 +78,7 @@ test('filtering agrees with a plain reference', () => {
     tags: tagsArbitrary,
     requiresAllTags: fc.boolean(),
     query: textArbitrary.map(text => text.slice(0, 1)),
-    day: fc.constantFrom(null, ...days),
+    range: fc.constantFrom(null, ...days.map(day => ({ firstDay: day, lastDay: day }))),
   });
 
   function matchesReference(entry, filter) {
@@ -89,7 +89,7 @@ test('filtering agrees with a plain reference', () => {
     return (
       (filter.moods.length === 0 || filter.moods.includes(entry.mood)) &&
       sharedTagCount >= requiredTagCount &&
-      entry.createdAt.startsWith(filter.day ?? '') &&
+      entry.createdAt.startsWith(filter.range?.firstDay ?? '') &&
       entry.text.toLowerCase().includes(filter.query.toLowerCase())
     );
   }

@@ -15,7 +15,7 @@ const walkLog = createLog(walk, 2, 4);
 
 async function launchAtActivities(activities = [walk], activityLogs = []) {
   const { storage } = await launchApp({ activities, activityLogs });
-  await pressControl('tab', 'Activities');
+  await pressButtons('Activities');
   return storage;
 }
 

@@ -106,7 +106,7 @@ describe('media', () => {
   test('the "Favourites" pill lists only favourites', async () => {
     await launchAtMedia();
     await pressButtons('Add to favourites: Slow breathing');
-    await pressControl('tab', 'Favourites');
+    await pressButtons('Favourites');
     expect(screen.getAllByRole('button', { name: /favourites: / })).toHaveLength(1);
   });
 

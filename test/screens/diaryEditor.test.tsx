@@ -28,9 +28,17 @@ describe('saving', () => {
     expect(getEntryCards()[0]).toHaveTextContent(/Very low.*Thu 7 Jan · 18:20/);
   });
 
+  test('does not leave its toast on the next form', async () => {
+    await launchApp();
+    await pressButtons('Low', 'Save');
+    expect(screen.getByText('Entry saved')).toBeOnTheScreen();
+    await pressButtons('New entry');
+    expect(screen.queryByText('Entry saved')).toBeNull();
+  });
+
   test('without a mood says so', async () => {
     await launchApp();
-    await pressControl('tab', 'Diary');
+    await pressButtons('Diary');
     await pressButtons('New entry', 'Save');
     expect(screen.getByText('Choose a mood to save.')).toBeOnTheScreen();
   });

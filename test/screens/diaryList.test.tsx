@@ -14,7 +14,7 @@ import { createLocale } from '../support/services';
 
 async function launchAtDiary(diaryEntries, serviceOverrides?) {
   await launchApp({ diaryEntries }, serviceOverrides);
-  await pressControl('tab', 'Diary');
+  await pressButtons('Diary');
 }
 
 describe('the list', () => {
@@ -119,16 +119,26 @@ describe('Trends', () => {
 
   test('steps back as far as the first entry', async () => {
     await launchAtTrends(createEntriesByDay({ '2026-12-25': [3] }));
-    await pressControl('tab', '7 days');
+    await pressButtons('7 days');
     await pressButtons('Previous period');
     expect(screen.getByText('25 Dec 2026 – 31 Dec 2026')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Previous period' })).toBeDisabled();
   });
 
-  test('a feeling filters the list', async () => {
-    await launchAtTrends([createEntry({ tags: ['lonely'] })]);
+  test('a feeling filters the list to the entries that it counted', async () => {
+    await launchAtTrends([
+      createEntry({ tags: ['lonely'] }),
+      createEntry({ tags: ['lonely'], createdAt: '2026-06-01T09:00:00Z' }),
+    ]);
     await pressButtons('lonely, 1 entry');
-    expect(screen.getByText('1 of 5 entries')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 6 entries')).toBeOnTheScreen();
+  });
+
+  test('reopens at the period of the day that the list is filtered to', async () => {
+    await launchAtTrends(createEntriesByDay({ '2026-11-02': [3] }));
+    await pressButtons('Previous period', 'Previous period', 'Monday 2 November, Okay, 1 entry');
+    await pressButtons('Trends');
+    expect(screen.getByText('10 Oct 2026 – 8 Nov 2026')).toBeOnTheScreen();
   });
 
   test('a logged calendar day leads to its entries', async () => {

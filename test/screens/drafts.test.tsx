@@ -7,7 +7,6 @@ import {
   launchApp,
   openFirstEntry,
   pressButtons,
-  pressControl,
   SAVE_FAILED_TEXT,
   TEXT_FIELD_LABEL,
 } from '../support/app';
@@ -99,7 +98,7 @@ describe('a waiting draft', () => {
 
   test('counts in no list', async () => {
     await launchApp({ drafts: [draft] });
-    await pressControl('tab', 'Diary');
+    await pressButtons('Diary');
     expect(screen.getByText('Continue draft')).toBeOnTheScreen();
     expect(getEntryCards()).toEqual([]);
   });
@@ -125,6 +124,15 @@ describe('a waiting draft', () => {
       drafts: [],
       diaryEntries: [{ mood: 4, text: '' }],
     });
+  });
+
+  test('that is complete can be saved to make way for a new entry', async () => {
+    const { storage } = await launchApp({ drafts: [createDraft({ mood: 5, text: 'Earlier' })] });
+    await pressButtons('Very low', 'Save it and start a new entry', 'Save');
+    expect((await readStoredState(storage)).diaryEntries).toMatchObject([
+      { mood: 5, text: 'Earlier' },
+      { mood: 1, text: '' },
+    ]);
   });
 
   test('with only a mood is replaced without asking', async () => {

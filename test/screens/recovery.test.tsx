@@ -6,7 +6,6 @@ import {
   getEntryCards,
   launchApp,
   pressButtons,
-  pressControl,
   renderApp,
   restartApp,
   TEXT_FIELD_LABEL,
@@ -37,7 +36,7 @@ describe('a failed load', () => {
     const { storage } = await launchWithFailingReads();
     storage.failsReads = false;
     await pressButtons('Try again');
-    await pressControl('tab', 'Diary');
+    await pressButtons('Diary');
     expect(getEntryCards()).toHaveLength(3);
   });
 
@@ -83,7 +82,7 @@ describe('an entry with mood 9', () => {
 
   test('is hidden while the others show', async () => {
     await saveEntryAndRestart();
-    await pressControl('tab', 'Diary');
+    await pressButtons('Diary');
     expect(getEntryCards()).toHaveLength(3);
   });
 

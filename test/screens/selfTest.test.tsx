@@ -7,7 +7,7 @@ import { createAnswers, createResult } from '../support/records';
 
 async function launchAndAnswer(answers) {
   const services = await launchApp();
-  await pressControl('tab', 'Test');
+  await pressButtons('Test');
   await pressButtons('Start the test');
   for (const answer of answers) {
     await pressControl('radio', PHQ9_ANSWERS[answer]);
@@ -91,7 +91,7 @@ describe('a result where only item 9 is 1', () => {
   test('does not reassure, even after a large fall', async () => {
     await openLatestResult(createResult(20), result);
     expect(screen.getByText(/Please talk to someone today/)).toBeOnTheScreen();
-    expect(screen.queryByText(/few signs|meaningful|ordinary/)).toBeNull();
+    expect(screen.queryByText(/few signs|lower|meaningful|ordinary/)).toBeNull();
   });
 });
 
@@ -120,14 +120,14 @@ test('a result lists the nine answers', async () => {
 
 test('within 14 days the intro names the next useful date and still allows a test', async () => {
   await launchApp({ testResults: [createResult(5, '2027-01-02')] });
-  await pressControl('tab', 'Test');
+  await pressButtons('Test');
   expect(screen.getByText('Most useful again from 16 January')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start the test' })).toBeEnabled();
 });
 
 test('the delete button in the history removes a result after confirmation', async () => {
   await launchApp({ testResults: [createResult(5)] });
-  await pressControl('tab', 'Test');
+  await pressButtons('Test');
   await pressButtons(/Test history/, /^Delete result/, 'Delete');
   expect(screen.getByText('No results yet')).toBeOnTheScreen();
 });

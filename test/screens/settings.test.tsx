@@ -8,7 +8,6 @@ import {
   launchApp,
   openFirstEntry,
   pressButtons,
-  pressControl,
   restartApp,
 } from '../support/app';
 import { readStoredState } from '../support/database';
@@ -36,14 +35,14 @@ async function deleteAllData(confirmation = ' DELETE ') {
 describe('the theme', () => {
   test('"Dark" applies to the status bar at once', async () => {
     await launchAtSettings();
-    await pressControl('tab', 'Dark');
+    await pressButtons('Dark');
     expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
   });
 
   test('sets the native appearance on load and on change', async () => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
     await launchAtSettings({ settings: { theme: 'dark' } });
-    await pressControl('tab', 'System');
+    await pressButtons('System');
     expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
   });
 });
@@ -133,7 +132,7 @@ describe('Delete all', () => {
   test('leaves storage empty despite a write under way', async () => {
     const services = await launchAtSettings(slices);
     services.storage.afterOperation = () => new Promise(resolve => setTimeout(resolve, 500));
-    await pressControl('tab', 'Dark');
+    await pressButtons('Dark');
     await deleteAllData();
     await advanceTime(20_000);
     await restartApp(services);
@@ -145,7 +144,7 @@ describe('Delete all', () => {
     await launchApp(slices);
     await openFirstEntry();
     await pressButtons('Delete', 'Delete');
-    await pressControl('tab', 'Home');
+    await pressButtons('Home');
     await pressButtons('Settings');
     expect(screen.getByText('Undo')).toBeOnTheScreen();
     await deleteAllData();

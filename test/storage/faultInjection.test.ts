@@ -5,6 +5,9 @@ import { createSeededStorage, openTestDatabase, readStoredState } from '../suppo
 import { MemoryStorage } from '../support/MemoryStorage';
 import { createEntry } from '../support/records';
 
+// Each store starts a redux-persist interval, and these tests create thousands of stores.
+beforeEach(() => jest.useFakeTimers());
+
 // Long texts put two or three entries on a page, so that a few entries cross page boundaries.
 const textArbitrary = fc.constantFrom(10, 20_000, 30_000).map(length => 'x'.repeat(length));
 const changeArbitrary = fc.record({

@@ -79,7 +79,7 @@ export function getEntryCards() {
 }
 
 export async function openFirstEntry() {
-  await pressControl('tab', 'Diary');
+  await pressButtons('Diary');
   fireEvent.press(getEntryCards()[0]);
   await advanceTime(0);
 }

@@ -47,6 +47,8 @@ export function CountedTextField({
       <TextField
         {...fieldProps}
         multiline
+        // iOS keeps the caret above the keyboard only if the enclosing view does the scrolling.
+        scrollEnabled={false}
         value={value}
         onChangeText={handleChangeText}
         error={isInputRefused ? INPUT_REFUSED_MESSAGE : formatExcessMessage(value, limit)}

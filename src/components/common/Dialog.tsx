@@ -13,18 +13,34 @@ import { ModalToastOutlet } from './ToastOutlet';
 interface Props extends TonedIcon, PropsWithChildren {
   title: string;
   message: string;
+  /** Aligns the dialog to the top, because Android may not report the keyboard inside a Modal. */
+  hasTextField?: boolean;
   /** Called for the backdrop and Android Back. It must be the choice that loses nothing. */
   onClose(): void;
 }
 
-export function Dialog({ icon, tone, title, message, onClose, children }: Props): ReactElement {
+export function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  hasTextField,
+  onClose,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const translateY = useEntranceAnimation(SPACE.lg, 0);
   return (
     <AppModal label={title} onClose={onClose}>
       <Overlay toastOutlet={<ModalToastOutlet />} onBackdropPress={onClose}>
-        <View style={[styles.container, { paddingBottom: bottom + SPACE.lg }]}>
+        <View
+          style={[
+            styles.container,
+            hasTextField && styles.topAligned,
+            { paddingBottom: bottom + SPACE.lg },
+          ]}
+        >
           <Animated.View style={[styles.dialog, { transform: [{ translateY }] }]}>
             <ScrollView
               alwaysBounceVertical={false}
@@ -57,6 +73,7 @@ const useStyles = createStylesHook(palette => ({
     paddingHorizontal: SPACE.xxl,
     pointerEvents: 'box-none',
   },
+  topAligned: { justifyContent: 'flex-start' },
   dialog: {
     flexShrink: 1,
     width: '100%',

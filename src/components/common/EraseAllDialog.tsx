@@ -39,6 +39,7 @@ export function EraseAllDialog({ onClose, onFailure }: Props): ReactElement {
       tone="danger"
       title="Delete all data?"
       message="Every entry, result, activity and setting will be removed from this device. This cannot be undone."
+      hasTextField
       onClose={handleClose}
     >
       <TextField

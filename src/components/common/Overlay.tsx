@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceAnimation } from '../../hooks/useAnimation';
 import { SPACE } from '../../theme/metrics';
 import { FIXED_COLORS } from '../../theme/palette';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { layoutStyles } from './layoutStyles';
 
 type Props = PropsWithChildren<{ toastOutlet: ReactNode; onBackdropPress(): void }>;
@@ -14,7 +15,7 @@ export function Overlay({ toastOutlet, onBackdropPress, children }: Props): Reac
   const opacity = useEntranceAnimation(0, 1);
   const top = insets.top + SPACE.lg;
   return (
-    <View style={layoutStyles.fill} onAccessibilityEscape={onBackdropPress}>
+    <View collapsable={false} style={layoutStyles.fill} onAccessibilityEscape={onBackdropPress}>
       <Animated.View style={[styles.backdrop, { opacity }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onBackdropPress} style={layoutStyles.fill} />
       </Animated.View>
@@ -29,6 +30,7 @@ export function Overlay({ toastOutlet, onBackdropPress, children }: Props): Reac
         {children}
       </KeyboardAvoidingView>
       <View style={[styles.toasts, { top }]}>{toastOutlet}</View>
+      <DoubleTapGuard />
     </View>
   );
 }

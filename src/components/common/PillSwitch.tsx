@@ -34,7 +34,8 @@ export function PillSwitch<Value>({ label, options, value, onChange }: Props<Val
             // Equal widths at normal text sizes; a wider label wraps the row instead of clipping.
             style={[styles.option, { minWidth: `${96 / options.length}%` }]}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            {/* Android loses the border radius of a flattened view that later gains a colour. */}
+            <View collapsable={false} style={[styles.pill, isSelected && styles.selectedPill]}>
               <AppText preset="label" color={isSelected ? palette.onAccent : palette.secondaryText}>
                 {option.label}
               </AppText>
@@ -60,7 +61,6 @@ const useStyles = createStylesHook(palette => ({
     minHeight: MIN_TARGET_SIZE - 2 * SPACE.xs,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.button - SPACE.xs,
-    backgroundColor: 'transparent',
   },
   selectedPill: { backgroundColor: palette.accent },
 }));

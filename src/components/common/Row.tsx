@@ -44,14 +44,14 @@ export function Row({
 }: Props): ReactElement {
   const palette = usePalette();
   const titleColor = tone === 'danger' ? palette.tones.danger.foreground : undefined;
-  const isPressable = onPress !== undefined;
   const hasAccessory = Boolean(accessory);
+  const itemStyle = [styles.item, hasAccessory && styles.itemBeforeAccessory];
   const renderDisc = (): ReactNode => <IconDisc icon={icon} tone={tone} />;
   const renderIndicator = (): ReactNode =>
     isBusy ? (
       <ActivityIndicator aria-hidden color={palette.accent} />
     ) : (
-      isPressable && !hasAccessory && <Icon name={getChevronIcon(isExpanded)} />
+      !hasAccessory && <Icon name={getChevronIcon(isExpanded)} />
     );
   const renderText = (): ReactNode => (
     <View style={[layoutStyles.splitRow, styles.text]}>
@@ -69,20 +69,27 @@ export function Row({
 
   return (
     <View style={styles.row}>
-      <List.Item
-        role={isPressable ? 'button' : undefined}
-        accessible={isPressable}
-        aria-expanded={isExpanded}
-        aria-busy={isBusy}
-        onPress={onPress}
-        left={renderDisc}
-        title={renderText}
-        right={renderIndicator}
-        style={[styles.item, hasAccessory && styles.itemBeforeAccessory]}
-        containerStyle={styles.itemContainer}
-        contentStyle={styles.itemContent}
-        borderless
-      />
+      {onPress ? (
+        <List.Item
+          role="button"
+          aria-expanded={isExpanded}
+          aria-busy={isBusy}
+          onPress={onPress}
+          left={renderDisc}
+          title={renderText}
+          right={renderIndicator}
+          style={itemStyle}
+          containerStyle={styles.itemContainer}
+          contentStyle={styles.itemContent}
+          borderless
+        />
+      ) : (
+        // Screen readers announce a List.Item without `onPress` as a disabled control.
+        <View accessible style={[itemStyle, styles.row]}>
+          {renderDisc()}
+          <View style={styles.itemContent}>{renderText()}</View>
+        </View>
+      )}
       {hasAccessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
   );

@@ -57,7 +57,7 @@ export function Sheet({
     onDeactivate: event => {
       // Always returns to rest, because a leave guard may keep the sheet open.
       animateTo(0);
-      if (event.translationY > DISMISS_DISTANCE) {
+      if (event.translationY > DISMISS_DISTANCE && !event.canceled) {
         onClose();
       }
     },
@@ -71,7 +71,7 @@ export function Sheet({
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={[layoutStyles.splitRow, layoutStyles.fill]}>
-                <View ref={titleRef} accessible tabIndex={-1} style={styles.title}>
+                <View ref={titleRef} accessible tabIndex={-1} style={layoutStyles.shrink}>
                   <Heading preset="title">{title}</Heading>
                 </View>
                 {headerAction}
@@ -120,6 +120,5 @@ const useStyles = createStylesHook(palette => ({
     paddingRight: SPACE.sm,
     paddingBottom: SPACE.xs,
   },
-  title: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
 }));

@@ -67,8 +67,6 @@ const useStyles = createStylesHook(palette => ({
     fontSize: TEXT_PRESETS.body.fontSize,
     color: palette.text,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { lineHeight: TEXT_PRESETS.body.lineHeight, textAlignVertical: 'top' },
   outlined: {

@@ -47,8 +47,11 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-function ToastList(): ReactElement {
+function ToastList(): ReactElement | null {
   const { toasts } = useToastState();
+  if (toasts.length === 0) {
+    return null;
+  }
   return (
     <View style={styles.list}>
       {toasts.map(toast => (

@@ -1,12 +1,15 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 type Props = Omit<ComponentProps<typeof TouchableRipple>, 'children'> & { children?: ReactNode };
 
 /** A TouchableRipple that defaults to the button role, clips its ripple and takes any children. */
-export function Touchable({ children, ...touchableProps }: Props): ReactElement {
+export function Touchable({ role = 'button', children, ...touchableProps }: Props): ReactElement {
+  // iOS has no trait for the tab role, and would not announce the element as a control.
+  const nativeRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
   return (
-    <TouchableRipple role="button" borderless {...touchableProps}>
+    <TouchableRipple role={nativeRole} borderless {...touchableProps}>
       <>{children}</>
     </TouchableRipple>
   );

@@ -36,7 +36,11 @@ export function HelpBlock({
       {isPickerOpen ? (
         <CountryPicker onDone={() => setIsPickerOpen(false)} />
       ) : (
-        regions.map(region => <RegionNumbers key={region.code} region={region} />)
+        regions.map((region, index) => (
+          <View key={region.code} style={index > 0 && styles.furtherRegion}>
+            <RegionNumbers region={region} />
+          </View>
+        ))
       )}
       <View style={[layoutStyles.splitRow, styles.links]}>
         <Button
@@ -63,5 +67,11 @@ export function HelpBlock({
 
 const useStyles = createStylesHook(palette => ({
   card: { gap: SPACE.xs, paddingBottom: SPACE.xs, backgroundColor: palette.tones.help.tint },
+  furtherRegion: {
+    marginTop: SPACE.sm,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: palette.tones.help.foreground,
+  },
   links: { marginHorizontal: -SPACE.md, columnGap: 0 },
 }));

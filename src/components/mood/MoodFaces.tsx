@@ -16,10 +16,12 @@ interface FaceProps {
   mood: Mood;
   /** Undefined makes the face a button instead of a radio. */
   isSelected?: boolean;
+  /** Spoken after the mood, because phones do not announce a group's label. */
+  groupLabel?: string;
   onPress(mood: Mood): void;
 }
 
-function Face({ mood, isSelected, onPress }: FaceProps): ReactElement {
+function Face({ mood, isSelected, groupLabel, onPress }: FaceProps): ReactElement {
   const { haptics } = useServices();
   const palette = usePalette();
   const { foreground, tint } = palette.tones[MOOD_ICONS[mood].tone];
@@ -37,6 +39,7 @@ function Face({ mood, isSelected, onPress }: FaceProps): ReactElement {
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={MOOD_LABELS[mood]}
       aria-checked={isSelected}
+      accessibilityHint={groupLabel}
       onPress={handlePress}
       style={styles.face}
     >
@@ -78,7 +81,13 @@ export function MoodPicker({ label, value, onChange }: PickerProps): ReactElemen
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {MOODS.map(mood => (
-        <Face key={mood} mood={mood} isSelected={mood === value} onPress={onChange} />
+        <Face
+          key={mood}
+          mood={mood}
+          isSelected={mood === value}
+          groupLabel={label}
+          onPress={onChange}
+        />
       ))}
     </View>
   );

@@ -46,12 +46,14 @@ export function ScreenFrame({
         <View style={layoutStyles.fill}>
           {children}
           <View style={[styles.floating, columnPadding, { bottom: floatingBottom }]}>
-            <ScreenToastOutlet />
+            {!footer && <ScreenToastOutlet />}
             {fab}
           </View>
         </View>
         {footer && (
           <View style={[styles.footer, columnPadding, { paddingBottom: bottomInset + SPACE.md }]}>
+            {/* Part of the layout here, so that a toast never covers a form's last control. */}
+            <ScreenToastOutlet />
             {footer}
           </View>
         )}

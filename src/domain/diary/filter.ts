@@ -1,7 +1,7 @@
-import { formatDay } from '../dateFormat';
+import { formatDayRange } from '../dateFormat';
 import { type Mood, MOOD_LABELS } from '../mood';
 import { truncateText } from '../text';
-import { type DayKey, getDayKey } from '../time';
+import { type DayKey, type DayRange, getDayKey } from '../time';
 import type { DiaryEntry, FeelingTag } from './entry';
 import { foldQuery, getFoldedText } from './search';
 
@@ -10,7 +10,7 @@ export interface DiaryFilter {
   tags: readonly FeelingTag[];
   requiresAllTags: boolean;
   query: string;
-  day: DayKey | null;
+  range: DayRange | null;
 }
 
 const MAX_DESCRIBED_QUERY_LENGTH = 40;
@@ -20,16 +20,17 @@ export const EMPTY_FILTER: DiaryFilter = {
   tags: [],
   requiresAllTags: false,
   query: '',
-  day: null,
+  range: null,
 };
 
-export function isFilterActive({ moods, tags, query, day }: DiaryFilter): boolean {
-  return moods.length > 0 || tags.length > 0 || foldQuery(query) !== '' || day !== null;
+export function isFilterActive({ moods, tags, query, range }: DiaryFilter): boolean {
+  return moods.length > 0 || tags.length > 0 || foldQuery(query) !== '' || range !== null;
 }
 
-export function describeFilter({ moods, tags, requiresAllTags, query, day }: DiaryFilter): string {
+export function describeFilter(filter: DiaryFilter, today: DayKey): string {
+  const { moods, tags, requiresAllTags, query, range } = filter;
   return [
-    day && formatDay(day, 'dayMonthYear'),
+    range && formatDayRange(range, today),
     moods.map(mood => MOOD_LABELS[mood]).join(' or '),
     tags.join(requiresAllTags ? ' and ' : ' or '),
     query.trim() && `“${truncateText(query.trim(), MAX_DESCRIBED_QUERY_LENGTH)}”`,
@@ -41,6 +42,10 @@ export function describeFilter({ moods, tags, requiresAllTags, query, day }: Dia
 function matchesTags(entry: DiaryEntry, { tags, requiresAllTags }: DiaryFilter): boolean {
   const hasTag = (tag: FeelingTag): boolean => entry.tags.includes(tag);
   return requiresAllTags ? tags.every(hasTag) : tags.some(hasTag);
+}
+
+function isInRange(day: DayKey, { firstDay, lastDay }: DayRange): boolean {
+  return day >= firstDay && day <= lastDay;
 }
 
 export function filterEntries(
@@ -55,7 +60,7 @@ export function filterEntries(
     entry =>
       (filter.moods.length === 0 || filter.moods.includes(entry.mood)) &&
       (filter.tags.length === 0 || matchesTags(entry, filter)) &&
-      (filter.day === null || getDayKey(entry.createdAt) === filter.day) &&
+      (filter.range === null || isInRange(getDayKey(entry.createdAt), filter.range)) &&
       (foldedQuery === '' || getFoldedText(entry).includes(foldedQuery)),
   );
 }

@@ -1,7 +1,7 @@
 import { groupByKey } from '../collections';
 import { type Mood, MOODS } from '../mood';
 import { computeMean } from '../numbers';
-import { type DayKey, getDayKey, listDays, shiftDay } from '../time';
+import { type DayKey, type DayRange, getDayKey, listDays, shiftDay } from '../time';
 import { type DiaryEntry, FEELING_TAGS, type FeelingTag } from './entry';
 
 export const YEAR_DAY_COUNT = 365;
@@ -18,9 +18,8 @@ export interface DailyMood {
 
 export type LoggedDay = DailyMood & { average: number };
 
-export interface MoodPeriod {
-  firstDay: DayKey;
-  lastDay: DayKey;
+export interface MoodPeriod extends DayRange {
+  entries: DiaryEntry[];
   days: DailyMood[];
   loggedDays: LoggedDay[];
   /** The mean of the daily averages, so a day with many entries counts once. */
@@ -62,6 +61,7 @@ export function summarisePeriod(
   return {
     firstDay,
     lastDay,
+    entries: inRange,
     days,
     loggedDays: days.filter(isLoggedDay),
     average: computeMeanOfDays(days),

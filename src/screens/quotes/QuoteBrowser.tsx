@@ -7,6 +7,7 @@ import { FavouriteButton } from '../../components/common/FavouriteButton';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { layoutStyles } from '../../components/common/layoutStyles';
+import { LiveRegion } from '../../components/common/LiveRegion';
 import { Touchable } from '../../components/common/Touchable';
 import { QUOTES } from '../../content/quoteList';
 import { getCyclicItem } from '../../domain/collections';
@@ -38,39 +39,35 @@ export function QuoteBrowser({ quoteIndex, onMove }: Props): ReactElement {
   const quote = getCyclicItem(QUOTES, quoteIndex);
   const preset = useIsTwoColumn() ? 'display' : getPhonePreset(quote.text);
   const showRandom = (): void => onMove(toRandomOffset(QUOTES.length, Math.random()));
-  const { gesture, translateX, handlePress } = useSwipe(
-    direction => onMove(direction === 'left' ? 1 : -1),
-    showRandom,
-  );
+  const { gesture, translateX } = useSwipe(direction => onMove(direction === 'left' ? 1 : -1));
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View
-          aria-live="polite"
-          style={[layoutStyles.grow, { transform: [{ translateX }] }]}
-        >
-          <GradientView watermarkSize={320} style={styles.card}>
-            <Touchable
-              testID="quote-card"
-              accessibilityHint="Shows a random quote"
-              onPress={handlePress}
-              style={styles.content}
-            >
-              <Icon name="format-quote-open" size={48} color={TEXT_COLOR} />
-              <AppText testID="quote-text" preset={preset} color={TEXT_COLOR}>
-                {quote.text}
-              </AppText>
-              <AppText preset="strong" color={TEXT_COLOR} style={styles.author}>
-                {quote.author}
-              </AppText>
-              <AppText preset="caption" color={TEXT_COLOR}>
-                {quote.work}
-              </AppText>
-            </Touchable>
-          </GradientView>
-        </Animated.View>
-      </GestureDetector>
+      <LiveRegion text={`${quote.text} ${quote.author}`} style={layoutStyles.grow}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <Animated.View style={[layoutStyles.grow, { transform: [{ translateX }] }]}>
+            <GradientView watermarkSize={320} style={styles.card}>
+              <Touchable
+                testID="quote-card"
+                accessibilityHint="Shows a random quote"
+                onPress={showRandom}
+                style={styles.content}
+              >
+                <Icon name="format-quote-open" size={48} color={TEXT_COLOR} />
+                <AppText testID="quote-text" preset={preset} color={TEXT_COLOR}>
+                  {quote.text}
+                </AppText>
+                <AppText preset="strong" color={TEXT_COLOR} style={styles.author}>
+                  {quote.author}
+                </AppText>
+                <AppText preset="caption" color={TEXT_COLOR}>
+                  {quote.work}
+                </AppText>
+              </Touchable>
+            </GradientView>
+          </Animated.View>
+        </GestureDetector>
+      </LiveRegion>
       <View style={styles.controls}>
         <IconButton
           icon="chevron-left"

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { PillSwitch } from '../../components/common/PillSwitch';
 import { Screen } from '../../components/screen/Screen';
+import { countDaysBetween, EARLIEST_DAY } from '../../domain/time';
+import { useToday } from '../../hooks/useClock';
 import { FavouriteQuotes } from './FavouriteQuotes';
 import { QuoteBrowser } from './QuoteBrowser';
 
@@ -11,7 +13,8 @@ const TAB_OPTIONS = [
 
 export function QuotesScreen(): ReactElement {
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('browse');
-  const [quoteIndex, setQuoteIndex] = useState(0);
+  // Starts on a different quote each day.
+  const [quoteIndex, setQuoteIndex] = useState(countDaysBetween(EARLIEST_DAY, useToday()));
   return (
     <Screen header={{ title: 'Quotes' }}>
       <PillSwitch label="Quotes" options={TAB_OPTIONS} value={tab} onChange={setTab} />

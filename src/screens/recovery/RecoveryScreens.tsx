@@ -51,7 +51,10 @@ export function LoadFailureScreen({ error, onRetry }: LoadFailureProps): ReactEl
 
   async function retryLoad(): Promise<void> {
     if (!(await onRetry())) {
-      showToast({ message: 'Your diary still didn’t open.', isError: true });
+      showToast({
+        message: 'It still didn’t open. Try closing the app and opening it again.',
+        isError: true,
+      });
     }
   }
 

@@ -56,12 +56,13 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>): Reac
   const nameError = validateName(activity.name, otherActivities);
   const duplicate = nameError ? findActivityByName(otherActivities, activity.name) : undefined;
 
-  function submitForm(changes?: Partial<Activity>): void {
+  function submitForm(message: string, changes?: Partial<Activity>): void {
     setHasSubmitted(true);
     if (nameError || exceedsLength(activity.note, MAX_NOTE_LENGTH)) {
       listRef.current?.scrollToOffset({ offset: 0 });
     } else {
-      guard.commitAndLeave(saveActivity({ ...activity, name: activity.name.trim(), ...changes }));
+      const action = saveActivity({ ...activity, name: activity.name.trim(), ...changes });
+      guard.commitAndLeave(action, { message });
     }
   }
 
@@ -69,7 +70,7 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>): Reac
     const action = saveActivity({ ...archived, archived: false });
     // The form closes only when that loses nothing but the duplicate name.
     if (isNew && activity.note === '') {
-      guard.commitAndLeave(action);
+      guard.commitAndLeave(action, { message: 'Activity restored' });
     } else {
       commitAction(action);
     }
@@ -95,8 +96,10 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>): Reac
         <DeleteActivityButton
           activity={original}
           logCount={logs.length}
-          onArchive={() => submitForm({ archived: true })}
-          onDelete={() => guard.commitAndLeave(deleteActivity(original.id))}
+          onArchive={() => submitForm('Moved to the archive', { archived: true })}
+          onDelete={() =>
+            guard.commitAndLeave(deleteActivity(original.id), { message: 'Activity deleted' })
+          }
         />
       )}
       {!isNew && <LogsSummary logs={logs} />}
@@ -106,7 +109,13 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>): Reac
   return (
     <ListScreen
       header={{ title: isNew ? 'New activity' : 'Edit activity' }}
-      footer={<Button label="Save" isBusy={guard.isCommitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label="Save"
+          isBusy={guard.isCommitting}
+          onPress={() => submitForm('Activity saved')}
+        />
+      }
       listRef={listRef}
       list={{
         data: logs,

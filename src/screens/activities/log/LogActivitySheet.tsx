@@ -8,7 +8,6 @@ import { layoutStyles } from '../../../components/common/layoutStyles';
 import { Sheet } from '../../../components/common/Sheet';
 import { ScreenToastOutlet } from '../../../components/common/ToastOutlet';
 import { HelpButton } from '../../../components/help/HelpSheet';
-import { useToast } from '../../../contexts/ToastContext';
 import { toLog, toLogValues } from '../../../domain/activities/activityLog';
 import { findById } from '../../../domain/collections';
 import { createId } from '../../../domain/id';
@@ -23,7 +22,6 @@ import { LogFields } from './LogFields';
 export function LogActivitySheet({ navigation, route }: ScreenProps<'LogActivity'>): ReactElement {
   const { activityId, logId } = route.params;
   const { store } = useDatabase();
-  const { showToast } = useToast();
   const scrollRef = useRef<ScrollView>(null);
   const [original] = useState(() => findById(store.getState().activityLogs, logId));
   const [id] = useState(() => original?.id ?? createId());
@@ -37,10 +35,7 @@ export function LogActivitySheet({ navigation, route }: ScreenProps<'LogActivity
     setHasSubmitted(true);
     const log = toLog(id, original?.doneAt ?? toTimestamp(new Date()), values);
     if (log) {
-      guard.commitAndLeave(saveLog(log), () => {
-        showToast({ message: 'Log saved' });
-        navigation.goBack();
-      });
+      guard.commitAndLeave(saveLog(log), { message: 'Log saved' });
     } else if (values.moodBefore && values.moodAfter) {
       scrollRef.current?.scrollToEnd();
     } else {
@@ -73,7 +68,7 @@ export function LogActivitySheet({ navigation, route }: ScreenProps<'LogActivity
           <DeleteButton
             title="Delete this log?"
             message="It will no longer count towards this activity."
-            onDelete={() => guard.commitAndLeave(deleteLog(id))}
+            onDelete={() => guard.commitAndLeave(deleteLog(id), { message: 'Log deleted' })}
           />
         )}
       </Sheet>

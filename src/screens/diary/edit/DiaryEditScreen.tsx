@@ -1,8 +1,10 @@
+import type { Action } from '@reduxjs/toolkit';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/common/Button';
 import { Dialog } from '../../../components/common/Dialog';
 import { Screen } from '../../../components/screen/Screen';
 import { findById } from '../../../domain/collections';
+import { formatRelativeDay } from '../../../domain/dateFormat';
 import type { Draft } from '../../../domain/diary/entry';
 import {
   createDraftForm,
@@ -13,11 +15,15 @@ import {
   findNewEntryDraft,
   formatDraftPreview,
   hasTextOrTags,
+  toEntry,
 } from '../../../domain/diary/entryForm';
 import { createId } from '../../../domain/id';
+import { getDayKey } from '../../../domain/time';
+import { useToday } from '../../../hooks/useClock';
 import { useCommit } from '../../../hooks/useCommit';
 import { useDatabase } from '../../../store/DatabaseContext';
 import type { RootState } from '../../../store/rootReducer';
+import { saveEntry } from '../../../store/slices/diaryEntries';
 import { discardDraft } from '../../../store/slices/drafts';
 import type { ScreenProps } from '../../../types/navigation';
 import { EntryEditor } from './EntryEditor';
@@ -45,6 +51,7 @@ function getInitialStage(state: RootState, id: string | undefined, presets: Entr
 export function DiaryEditScreen({ navigation, route }: ScreenProps<'DiaryEdit'>): ReactElement {
   const { store } = useDatabase();
   const commitAction = useCommit();
+  const today = useToday();
   const { id, ...presets } = route.params ?? {};
   const [stage, setStage] = useState(() => getInitialStage(store.getState(), id, presets));
 
@@ -53,8 +60,11 @@ export function DiaryEditScreen({ navigation, route }: ScreenProps<'DiaryEdit'>)
   }
 
   const { waitingDraft } = stage;
-  async function replaceDraft(): Promise<void> {
-    if (await commitAction(discardDraft(waitingDraft.id))) {
+  const draftEntry = toEntry(createDraftForm(waitingDraft, {}), new Date());
+  const draftDayText = formatRelativeDay(getDayKey(waitingDraft.createdAt), today);
+
+  async function commitAndStartNew(action: Action): Promise<void> {
+    if (await commitAction(action)) {
       setStage({ form: createNewForm(createId(), presets, new Date()) });
     }
   }
@@ -65,14 +75,26 @@ export function DiaryEditScreen({ navigation, route }: ScreenProps<'DiaryEdit'>)
         icon="pencil-outline"
         tone="accent"
         title="You have a draft waiting"
-        message={formatDraftPreview(waitingDraft)}
+        message={`${draftDayText}: ${formatDraftPreview(waitingDraft)}`}
         onClose={navigation.goBack}
       >
         <Button
           label="Continue draft"
           onPress={() => setStage({ form: createDraftForm(waitingDraft, presets) })}
         />
-        <Button label="Discard draft" variant="text" tone="danger" onPress={replaceDraft} />
+        {draftEntry && (
+          <Button
+            label="Save it and start a new entry"
+            variant="tonal"
+            onPress={() => commitAndStartNew(saveEntry(draftEntry))}
+          />
+        )}
+        <Button
+          label="Discard draft"
+          variant="text"
+          tone="danger"
+          onPress={() => commitAndStartNew(discardDraft(waitingDraft.id))}
+        />
       </Dialog>
     </Screen>
   );

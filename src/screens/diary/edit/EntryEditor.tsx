@@ -5,7 +5,7 @@ import { Card } from '../../../components/common/Card';
 import { LeaveDialog } from '../../../components/common/ConfirmDialogs';
 import { CountedTextField } from '../../../components/common/CountedTextField';
 import { Screen } from '../../../components/screen/Screen';
-import { useToast } from '../../../contexts/ToastContext';
+import { formatRelativeDay } from '../../../domain/dateFormat';
 import { MAX_ENTRY_LENGTH } from '../../../domain/diary/entry';
 import {
   type EntryForm,
@@ -15,6 +15,8 @@ import {
   validateEntryForm,
 } from '../../../domain/diary/entryForm';
 import { EMPTY_FILTER } from '../../../domain/diary/filter';
+import { getDayKey } from '../../../domain/time';
+import { useToday } from '../../../hooks/useClock';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { saveEntry } from '../../../store/slices/diaryEntries';
 import { useOpenDiaryList } from '../useOpenDiaryList';
@@ -26,7 +28,6 @@ import { WhenCard } from './sections/WhenCard';
 import { useDraftAutosave } from './useDraftAutosave';
 
 export function EntryEditor({ initialForm }: { initialForm: EntryForm }): ReactElement {
-  const { showToast } = useToast();
   const openDiaryList = useOpenDiaryList();
   const scrollRef = useRef<ScrollView>(null);
   const [form, setForm] = useState(initialForm);
@@ -35,6 +36,9 @@ export function EntryEditor({ initialForm }: { initialForm: EntryForm }): ReactE
   const autosave = useDraftAutosave(form, guard.isCommitting || guard.isLeaving);
   const { values, original } = form;
   const errors = validateEntryForm(form, new Date());
+  const today = useToday();
+  const day = getDayKey(values.createdAt);
+  const dayText = formatRelativeDay(day, today);
 
   const updateValues = useCallback((changes: Partial<EntryValues>) => {
     setForm(current => ({ ...current, values: { ...current.values, ...changes } }));
@@ -45,10 +49,11 @@ export function EntryEditor({ initialForm }: { initialForm: EntryForm }): ReactE
     const entry = toEntry(form, new Date());
     if (entry) {
       autosave.cancelPendingWrite();
-      guard.commitAndLeave(saveEntry(entry), () => {
-        showToast({ message: 'Entry saved' });
-        openDiaryList(original ? undefined : EMPTY_FILTER);
-      });
+      // A backdated entry is not at the top of the list, so the toast says where it went.
+      const message = original || day === today ? 'Entry saved' : `Entry saved: ${dayText}`;
+      guard.commitAndLeave(saveEntry(entry), { message }, () =>
+        openDiaryList(original ? undefined : EMPTY_FILTER),
+      );
     } else if (errors.mood) {
       scrollRef.current?.scrollTo({ y: 0 });
     } else {
@@ -58,7 +63,10 @@ export function EntryEditor({ initialForm }: { initialForm: EntryForm }): ReactE
 
   return (
     <Screen
-      header={{ title: original ? 'Edit entry' : 'New entry' }}
+      header={{
+        title: original ? 'Edit entry' : 'New entry',
+        subtitle: day === today ? undefined : dayText,
+      }}
       footer={<Button label="Save" isBusy={guard.isCommitting} onPress={submitForm} />}
       scrollRef={scrollRef}
     >

@@ -67,7 +67,7 @@ export function DiaryScreen(): ReactElement {
       icon="text-search"
       tone="accent"
       title="No entries match"
-      message="Try other words, or fewer filters."
+      message="Search looks at the words you wrote. Moods and feelings are under Filters."
     />
   ) : (
     <EmptyState

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { Heading } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { PillSwitch } from '../../../components/common/PillSwitch';
 import { Screen } from '../../../components/screen/Screen';
+import { useDiaryFilter } from '../../../contexts/DiaryFilterContext';
 import { formatDayRange } from '../../../domain/dateFormat';
 import {
   computePeriodChange,
@@ -10,7 +10,13 @@ import {
   summarisePeriod,
   YEAR_DAY_COUNT,
 } from '../../../domain/diary/trends';
-import { shiftDay } from '../../../domain/time';
+import {
+  countDaysBetween,
+  type DayKey,
+  type DayRange,
+  getMonthStart,
+  shiftDay,
+} from '../../../domain/time';
 import { useToday } from '../../../hooks/useClock';
 import { selectEntriesNewestFirst, useAppSelector } from '../../../store/selectors';
 import { FeelingsCard, MoodsCard } from './sections/FrequencyCards';
@@ -26,14 +32,29 @@ const RANGE_OPTIONS = [
   { value: YEAR_DAY_COUNT, label: 'Year' },
 ];
 
+const DEFAULT_DAY_COUNT = 30;
+
+/** Reopens at the days that the diary is filtered to, so a search through the past can resume. */
+function getInitialPosition(
+  range: DayRange | null,
+  today: DayKey,
+): { dayCount: number; periodsAgo: number } {
+  const { firstDay, lastDay } = range ?? { firstDay: today, lastDay: today };
+  const dayCount =
+    firstDay === lastDay ? DEFAULT_DAY_COUNT : countDaysBetween(firstDay, lastDay) + 1;
+  const daysAgo = Math.max(0, countDaysBetween(lastDay, today));
+  return { dayCount, periodsAgo: Math.floor(daysAgo / dayCount) };
+}
+
 export function TrendsScreen(): ReactElement {
   const today = useToday();
   const entries = useAppSelector(selectEntriesNewestFirst);
-  const [{ dayCount, periodsAgo }, setRange] = useState({ dayCount: 30, periodsAgo: 0 });
+  const { range } = useDiaryFilter().filter;
+  const [{ dayCount, periodsAgo }, setRange] = useState(() => getInitialPosition(range, today));
   const firstLoggedDay = useMemo(() => findFirstLoggedDay(entries, today), [entries, today]);
 
   const period = summarisePeriod(entries, shiftDay(today, -periodsAgo * dayCount), dayCount);
-  const periodEntries = period.loggedDays.flatMap(day => day.entries);
+  const monthStart = getMonthStart(period.lastDay);
 
   return (
     <Screen header={{ title: 'Trends' }}>
@@ -46,20 +67,22 @@ export function TrendsScreen(): ReactElement {
       <Card>
         <Stepper
           unit="period"
+          text={formatDayRange(period, today)}
           hasPrevious={period.firstDay > firstLoggedDay}
           hasNext={periodsAgo > 0}
           onStep={step => setRange({ dayCount, periodsAgo: periodsAgo - step })}
-        >
-          <Heading preset="strong" isCentered>
-            {formatDayRange(period.firstDay, period.lastDay, today)}
-          </Heading>
-        </Stepper>
+        />
         <PeriodChart period={period} />
         <PeriodFigures period={period} change={computePeriodChange(entries, period)} />
       </Card>
-      <FeelingsCard entries={periodEntries} />
-      <MoodsCard entries={periodEntries} />
-      <MoodCalendar entries={entries} today={today} />
+      <FeelingsCard period={period} />
+      <MoodsCard period={period} />
+      <MoodCalendar
+        key={monthStart}
+        entries={entries}
+        initialMonthStart={monthStart}
+        today={today}
+      />
     </Screen>
   );
 }

@@ -23,10 +23,10 @@ export function PlayerControls({ audio, onError }: Props): ReactElement {
   const [isPlaying, setIsPlaying] = useState(false);
   const [positionSec, setPositionSec] = useState(0);
 
-  // The native player stops in the background, and would otherwise resume unprompted on return.
+  // The native player stops while the app is not active, and would otherwise resume by itself.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', status => {
-      if (status === 'background') {
+      if (status !== 'active') {
         setIsPlaying(false);
       }
     });

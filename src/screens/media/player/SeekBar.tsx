@@ -21,6 +21,7 @@ export function SeekBar({ positionSec, durationSec, isDisabled, onSeek }: Props)
   const shownSec = Math.min(dragSec ?? positionSec, durationSec);
   const positionText = formatPlaybackTime(shownSec);
   const durationText = formatPlaybackTime(durationSec);
+  const valueText = `${positionText} of ${durationText}`;
 
   function finishDrag(targetSec: number): void {
     onSeek(targetSec);
@@ -30,11 +31,14 @@ export function SeekBar({ positionSec, durationSec, isDisabled, onSeek }: Props)
   return (
     <View>
       <Slider
+        // The native slider reads only the `accessibility*` props.
+        accessibilityLabel="Position"
+        accessibilityValue={{ text: valueText }}
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={Math.floor(shownSec)}
-        aria-valuetext={`${positionText} of ${durationText}`}
+        aria-valuetext={valueText}
         value={shownSec}
         maximumValue={durationSec}
         disabled={isDisabled}

@@ -23,10 +23,7 @@ function SwipeableResult({ result, onDelete }: Props): ReactElement {
   const dangerColor = usePalette().tones.danger.foreground;
   const navigation = useNavigation();
   const dateText = formatDay(getDayKey(result.takenAt), 'full');
-  const { gesture, translateX, handlePress } = useSwipe(
-    () => onDelete(result),
-    () => navigation.navigate('SavedResult', { id: result.id }),
-  );
+  const { gesture, translateX } = useSwipe(() => onDelete(result));
 
   return (
     <View testID="test-result">
@@ -42,7 +39,7 @@ function SwipeableResult({ result, onDelete }: Props): ReactElement {
               tone="blue"
               title={formatScore(result)}
               subtitle={dateText}
-              onPress={handlePress}
+              onPress={() => navigation.navigate('SavedResult', { id: result.id })}
               accessory={
                 <IconButton
                   icon="trash-can-outline"

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/common/Button';
 import { ButtonPair } from '../../../components/common/ButtonPair';
 import { LeaveDialog } from '../../../components/common/ConfirmDialogs';
+import { DoubleTapGuard } from '../../../components/common/DoubleTapGuard';
 import { Screen } from '../../../components/screen/Screen';
 import { createId } from '../../../domain/id';
 import { scoreAnswers } from '../../../domain/selfTest';
@@ -15,21 +16,26 @@ export function NewResultScreen({ navigation, route }: ScreenProps<'NewResult'>)
   const [result] = useState(() => scoreAnswers(createId(), route.params.answers, new Date()));
 
   const footer = (
-    <ButtonPair>
-      <Button
-        label="Discard"
-        variant="tonal"
-        isDisabled={guard.isCommitting}
-        onPress={() => guard.leaveRoute(navigation.goBack)}
-      />
-      <Button
-        label="Save result"
-        isBusy={guard.isCommitting}
-        onPress={() =>
-          guard.commitAndLeave(saveResult(result), () => navigation.replace('TestHistory'))
-        }
-      />
-    </ButtonPair>
+    <>
+      <ButtonPair>
+        <Button
+          label="Discard"
+          variant="tonal"
+          isDisabled={guard.isCommitting}
+          onPress={() => guard.leaveRoute(navigation.goBack)}
+        />
+        <Button
+          label="Save result"
+          isBusy={guard.isCommitting}
+          onPress={() =>
+            guard.commitAndLeave(saveResult(result), { message: 'Result saved' }, () =>
+              navigation.replace('TestHistory'),
+            )
+          }
+        />
+      </ButtonPair>
+      <DoubleTapGuard />
+    </>
   );
 
   return (

@@ -19,25 +19,20 @@ export function DeleteEntryButton({ entry, guard, onDelete }: Props): ReactEleme
   const { showToast } = useToast();
   const openDiaryList = useOpenDiaryList();
 
-  function offerUndo(): void {
-    showToast({ message: 'Entry deleted', action: { label: 'Undo', onPress: restoreEntry } });
-  }
+  const undoToast = { message: 'Entry deleted', action: { label: 'Undo', onPress: restoreEntry } };
 
   async function restoreEntry(): Promise<void> {
     if (await commitAction(saveEntry(entry))) {
       showToast({ message: 'Entry restored' });
     } else {
       // The toast holds the only copy of the entry, so a failed write must offer it again.
-      offerUndo();
+      showToast(undoToast);
     }
   }
 
   function handleDelete(): void {
     onDelete();
-    guard.commitAndLeave(deleteEntry(entry.id), () => {
-      offerUndo();
-      openDiaryList();
-    });
+    guard.commitAndLeave(deleteEntry(entry.id), undoToast, openDiaryList);
   }
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { layoutStyles } from '../../../../components/common/layoutStyles';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { usePalette } from '../../../../theme/ThemeContext';
 import type { DraftStatus } from '../useDraftAutosave';
 
@@ -17,13 +18,14 @@ const STATUS_DETAILS: Record<
 
 export function DraftStatusLabel({ status }: { status: DraftStatus }): ReactElement | null {
   const color = usePalette().tones[status === 'failed' ? 'danger' : 'neutral'].foreground;
+  useAnnouncement(status === 'failed' ? STATUS_DETAILS.failed.text : null);
   if (status === 'unchanged') {
     return null;
   }
   const { icon, text } = STATUS_DETAILS[status];
   return (
     <View
-      aria-live={status === 'failed' ? 'polite' : 'off'}
+      role={status === 'failed' ? 'status' : undefined}
       style={[layoutStyles.row, layoutStyles.shrink]}
     >
       <Icon name={icon} size={16} color={color} />

@@ -44,7 +44,7 @@ function DateTimeCard({ createdAt, initialCreatedAt, error, onChange }: Props): 
         <TimeChip label="Time" value={time} onChange={nextTime => setDateTime(day, nextTime)} />
         <Button
           label={shortcut.label}
-          variant="tonal"
+          variant="text"
           isCompact
           onPress={() => setDateTime(shortcut.day, time)}
         />

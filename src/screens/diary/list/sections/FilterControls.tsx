@@ -4,11 +4,13 @@ import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Chip } from '../../../../components/common/Chip';
 import { layoutStyles } from '../../../../components/common/layoutStyles';
+import { LiveRegion } from '../../../../components/common/LiveRegion';
 import { SearchField } from '../../../../components/common/SearchField';
 import { useDiaryFilter, useDiaryFilterActions } from '../../../../contexts/DiaryFilterContext';
 import { formatEntryCount } from '../../../../domain/diary/entry';
 import { describeFilter, EMPTY_FILTER, isFilterActive } from '../../../../domain/diary/filter';
 import { formatInteger } from '../../../../domain/numbers';
+import { useToday } from '../../../../hooks/useClock';
 import { FilterPanel } from './FilterPanel';
 
 interface Props {
@@ -22,6 +24,8 @@ export function FilterControls({ matchCount, entryCount, onActivate }: Props): R
   const { filter } = useDiaryFilter();
   const { updateFilter } = useDiaryFilterActions();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const today = useToday();
+  const countText = `${formatInteger(matchCount)} of ${formatEntryCount(entryCount)}`;
 
   return (
     <>
@@ -49,12 +53,12 @@ export function FilterControls({ matchCount, entryCount, onActivate }: Props): R
       {isPanelOpen && <FilterPanel />}
       {isFilterActive(filter) && (
         <View style={layoutStyles.splitRow}>
-          <View aria-live="polite" style={styles.summary}>
-            <AppText preset="label">{`${formatInteger(matchCount)} of ${formatEntryCount(entryCount)}`}</AppText>
+          <LiveRegion text={countText} style={styles.summary}>
+            <AppText preset="label">{countText}</AppText>
             <AppText preset="caption" isSecondary>
-              {describeFilter(filter)}
+              {describeFilter(filter, today)}
             </AppText>
-          </View>
+          </LiveRegion>
           <Button
             label="Clear filters"
             variant="tonal"

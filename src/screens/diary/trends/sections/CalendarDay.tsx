@@ -36,7 +36,11 @@ export function CalendarDay({
       aria-label={`${formatDay(day, 'weekdayLong')}, ${status}`}
       accessibilityHint={mood ? 'Shows the entries' : 'Starts an entry'}
       disabled={isDisabled}
-      onPress={() => (mood ? openDiaryList({ day }) : navigation.navigate('DiaryEdit', { day }))}
+      onPress={() =>
+        mood
+          ? openDiaryList({ range: { firstDay: day, lastDay: day } })
+          : navigation.navigate('DiaryEdit', { day })
+      }
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.cell, { backgroundColor: tone?.tint }, day === today && styles.today]}>

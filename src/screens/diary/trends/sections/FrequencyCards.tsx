@@ -5,8 +5,7 @@ import { Card } from '../../../../components/common/Card';
 import { layoutStyles } from '../../../../components/common/layoutStyles';
 import { MoodGlyph } from '../../../../components/mood/MoodGlyph';
 import { MOOD_ICONS } from '../../../../components/mood/moodIcons';
-import type { DiaryEntry } from '../../../../domain/diary/entry';
-import { countMoods, summariseTags } from '../../../../domain/diary/trends';
+import { countMoods, type MoodPeriod, summariseTags } from '../../../../domain/diary/trends';
 import { MOOD_LABELS } from '../../../../domain/mood';
 import { FIXED_COLORS } from '../../../../theme/palette';
 import { usePalette } from '../../../../theme/ThemeContext';
@@ -40,20 +39,22 @@ function FrequencyCard({ title, legend, frequencies }: CardProps): ReactElement 
   );
 }
 
-export function FeelingsCard({ entries }: { entries: readonly DiaryEntry[] }): ReactElement {
+export function FeelingsCard({ period }: { period: MoodPeriod }): ReactElement {
+  const { entries, firstDay, lastDay } = period;
   const frequencies = summariseTags(entries).map<Frequency>(({ tag, entryCount, average }) => ({
     label: tag,
     entryCount,
     average,
     color: FIXED_COLORS.brand,
-    criteria: { tags: [tag] },
+    criteria: { tags: [tag], range: { firstDay, lastDay } },
   }));
   return (
     <FrequencyCard title="Feelings" legend="entries · average mood" frequencies={frequencies} />
   );
 }
 
-export function MoodsCard({ entries }: { entries: readonly DiaryEntry[] }): ReactElement {
+export function MoodsCard({ period }: { period: MoodPeriod }): ReactElement {
+  const { entries, firstDay, lastDay } = period;
   const { tones } = usePalette();
   const frequencies = countMoods(entries)
     .reverse()
@@ -63,7 +64,7 @@ export function MoodsCard({ entries }: { entries: readonly DiaryEntry[] }): Reac
       entryCount,
       average: null,
       color: tones[MOOD_ICONS[mood].tone].foreground,
-      criteria: { moods: [mood] },
+      criteria: { moods: [mood], range: { firstDay, lastDay } },
     }));
   return <FrequencyCard title="Moods" legend="entries" frequencies={frequencies} />;
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Heading } from '../../../../components/common/AppText';
+import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { layoutStyles } from '../../../../components/common/layoutStyles';
 import { formatDay } from '../../../../domain/dateFormat';
@@ -14,6 +14,7 @@ import { Stepper } from './Stepper';
 
 interface Props {
   entries: readonly DiaryEntry[];
+  initialMonthStart: DayKey;
   today: DayKey;
 }
 
@@ -21,22 +22,21 @@ const GRID_INSET = 6;
 /** In a narrower window, seven touch targets fit only if the card spans the whole width. */
 const INSET_CARD_MIN_WIDTH = 7 * MIN_TARGET_SIZE + 2 * (GRID_INSET + SPACE.lg);
 
-function MonthCard({ entries, today }: Props): ReactElement {
+function MonthCard({ entries, initialMonthStart, today }: Props): ReactElement {
   const { locale } = useServices();
   const isFullWidth = useWindowDimensions().width < INSET_CARD_MIN_WIDTH;
-  const [monthStart, setMonthStart] = useState(getMonthStart(today));
+  const [monthStart, setMonthStart] = useState(initialMonthStart);
   const weeks = listCalendarWeeks(entries, monthStart, locale.getCountry());
 
   return (
     <Card style={isFullWidth && styles.fullWidthCard}>
       <Stepper
         unit="month"
+        text={formatDay(monthStart, 'monthYear')}
         hasPrevious={monthStart > EARLIEST_DAY}
         hasNext={monthStart < getMonthStart(today)}
         onStep={step => setMonthStart(shiftMonth(monthStart, step))}
-      >
-        <Heading isCentered>{formatDay(monthStart, 'monthYear')}</Heading>
-      </Stepper>
+      />
       <View style={styles.grid}>
         <View aria-hidden testID="calendar-weekdays" style={styles.week}>
           {weeks[0]?.map(({ day }) => (

@@ -26,21 +26,27 @@ export function SelectedDayPanel({ loggedDays, selectedDay, onSelect }: Props): 
   const openDiaryList = useOpenDiaryList();
   const index = loggedDays.indexOf(selectedDay);
   const { day, average, entries } = selectedDay;
+  const dateText = formatDayInContext(day, 'weekdayShort', today);
+  const summaryText = `Average ${formatAverage(average)} · ${formatEntryCount(entries.length)}`;
 
   return (
     <View style={styles.panel}>
       <Stepper
         unit="day"
+        text={`${dateText}. ${summaryText}`}
         hasPrevious={index > 0}
         hasNext={index < loggedDays.length - 1}
         onStep={step => onSelect(loggedDays[index + step]?.day)}
       >
-        <Touchable onPress={() => openDiaryList({ day })} style={styles.summary}>
+        <Touchable
+          onPress={() => openDiaryList({ range: { firstDay: day, lastDay: day } })}
+          style={styles.summary}
+        >
           <AppText preset="strong" isCentered>
-            {formatDayInContext(day, 'weekdayShort', today)}
+            {dateText}
           </AppText>
           <AppText preset="caption" isCentered>
-            {`Average ${formatAverage(average)} · ${formatEntryCount(entries.length)}`}
+            {summaryText}
           </AppText>
           <AppText preset="label" color={palette.accent} isCentered>
             See entries

@@ -1,18 +1,29 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Heading } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
 import { layoutStyles } from '../../../../components/common/layoutStyles';
+import { LiveRegion } from '../../../../components/common/LiveRegion';
 import { SPACE } from '../../../../theme/metrics';
 
 interface Props extends PropsWithChildren {
   /** Completes the accessible names, as in "Previous month". */
   unit: 'period' | 'month' | 'day';
+  /** The current value. It is shown as a heading unless there are `children`. */
+  text: string;
   hasPrevious: boolean;
   hasNext: boolean;
   onStep(step: -1 | 1): void;
 }
 
-export function Stepper({ unit, hasPrevious, hasNext, onStep, children }: Props): ReactElement {
+export function Stepper({
+  unit,
+  text,
+  hasPrevious,
+  hasNext,
+  onStep,
+  children,
+}: Props): ReactElement {
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -21,9 +32,13 @@ export function Stepper({ unit, hasPrevious, hasNext, onStep, children }: Props)
         isDisabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <View aria-live="polite" style={layoutStyles.fill}>
-        {children}
-      </View>
+      <LiveRegion text={text} style={layoutStyles.fill}>
+        {children ?? (
+          <Heading preset="strong" isCentered>
+            {text}
+          </Heading>
+        )}
+      </LiveRegion>
       <IconButton
         icon="chevron-right"
         label={`Next ${unit}`}

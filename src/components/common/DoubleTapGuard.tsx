@@ -1,0 +1,17 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/**
+ * Covers its parent briefly after mounting. The second tap of a double tap then cannot press a
+ * control that has just appeared under the finger.
+ */
+export function DoubleTapGuard(): ReactElement | null {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
