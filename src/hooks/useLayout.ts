@@ -1,6 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useCallback, useContext, useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions, type ViewStyle } from 'react-native';
+import { useContext, useMemo, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  useWindowDimensions,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   CONTENT_MAX_WIDTH,
@@ -28,13 +33,25 @@ export function useBottomInset(): number {
   return isAboveTabBar ? 0 : bottom;
 }
 
-export function useMeasuredWidth(): [number, (event: LayoutChangeEvent) => void] {
+interface MeasureProps {
+  ref(view: View | null): void;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+/** Returns the width of the view that receives the returned props, known before its first paint. */
+export function useMeasuredWidth(): [number, MeasureProps] {
   const [width, setWidth] = useState(0);
-  const handleLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
-    // A hidden screen reports 0. Keeping the last width avoids an empty frame on return.
-    if (nativeEvent.layout.width > 0) {
-      setWidth(nativeEvent.layout.width);
+  const measureProps = useMemo<MeasureProps>(() => {
+    function updateWidth(measuredWidth = 0): void {
+      // A hidden screen reports 0. Keeping the last width avoids an empty frame on return.
+      if (measuredWidth > 0) {
+        setWidth(Math.round(measuredWidth));
+      }
     }
+    return {
+      ref: view => updateWidth(view?.offsetWidth),
+      onLayout: event => updateWidth(event.nativeEvent.layout.width),
+    };
   }, []);
-  return [width, handleLayout];
+  return [width, measureProps];
 }

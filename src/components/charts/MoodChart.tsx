@@ -63,7 +63,7 @@ export function MoodChart({
 }: Props): ReactElement {
   const palette = usePalette();
   const today = useToday();
-  const [width, handleLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const { days, loggedDays } = period;
   if (loggedDays.length < MIN_CHART_POINT_COUNT) {
     return <ChartPlaceholder />;
@@ -90,7 +90,7 @@ export function MoodChart({
           ))}
         </View>
       )}
-      <View style={layoutStyles.fill} onLayout={handleLayout}>
+      <View style={layoutStyles.fill} {...measureProps}>
         <View accessible role="img" aria-label={formatSpokenSummary(period)} style={{ height }}>
           {width > 0 && (
             <Svg width={width} height={height}>

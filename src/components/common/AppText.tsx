@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { isRightToLeft } from '../../domain/text';
 import { usePalette } from '../../theme/ThemeContext';
 import { MAX_FONT_SCALE, TEXT_PRESETS, type TextPreset } from '../../theme/typography';

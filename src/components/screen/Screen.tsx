@@ -69,7 +69,7 @@ export function ListScreen<Item>({
         ref={listRef}
         initialNumToRender={8}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={4}
         // Android's default detaches a focused input in the list header when the data changes.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

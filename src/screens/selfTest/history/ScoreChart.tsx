@@ -71,7 +71,7 @@ export function ScoreChart({
 }: {
   resultsNewestFirst: readonly TestResult[];
 }): ReactElement {
-  const [width, handleLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const results = [...resultsNewestFirst].reverse();
   const [first] = results;
   const last = results.at(-1);
@@ -94,7 +94,7 @@ export function ScoreChart({
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <BandAxis />
-      <View style={layoutStyles.fill} onLayout={handleLayout}>
+      <View style={layoutStyles.fill} {...measureProps}>
         <BandBackground />
         {width > 0 && (
           <Svg width={width} height={PLOT_HEIGHT + 2 * PLOT_MARGIN} style={styles.plot}>

@@ -8,7 +8,7 @@ import { HORIZONTAL_PAN_OPTIONS } from '../../../../hooks/useSwipe';
 
 /** Reports a tap or drag over the plot as a fraction of its width, from 0 to 1. */
 export function ChartScrubber({ onScrub }: { onScrub(fraction: number): void }): ReactElement {
-  const [width, handleLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const pressX = useRef<number | undefined>(undefined);
 
   function scrubTo(x: number): void {
@@ -24,7 +24,7 @@ export function ChartScrubber({ onScrub }: { onScrub(fraction: number): void }):
   });
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+    <View style={StyleSheet.absoluteFill} {...measureProps}>
       <GestureDetector gesture={dragGesture} touchAction="pan-y">
         <Pressable
           role="button"
