@@ -46,3 +46,8 @@ textarea,
 [tabindex='-1'] {
   outline: none;
 }
+
+/* Keeps the focus ring visible inside a parent that clips. */
+:focus-visible {
+  outline-offset: -2px;
+}

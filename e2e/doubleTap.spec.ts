@@ -15,6 +15,8 @@ async function tapTwice(page: Page, target: Locator) {
   await page.clock.resume();
 }
 
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
   await launchApp(page);

@@ -47,7 +47,7 @@ function Face({ mood, isSelected, groupLabel, onPress }: FaceProps): ReactElemen
         <View style={[styles.selection, { backgroundColor: tint, borderColor: foreground }]} />
       )}
       <Animated.View style={{ transform: [{ scale }] }}>
-        <IconDisc {...MOOD_ICONS[mood]} size={48} />
+        <IconDisc {...MOOD_ICONS[mood]} size={44} />
       </Animated.View>
       <AppText
         preset="caption"

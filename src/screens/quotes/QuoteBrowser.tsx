@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../components/common/AppText';
 import { GradientView } from '../../components/common/Brand';
@@ -12,7 +12,6 @@ import { Touchable } from '../../components/common/Touchable';
 import { QUOTES } from '../../content/quoteList';
 import { getCyclicItem } from '../../domain/collections';
 import { toRandomOffset } from '../../domain/content/quote';
-import { useIsTwoColumn } from '../../hooks/useLayout';
 import { useSwipe } from '../../hooks/useSwipe';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { FIXED_COLORS } from '../../theme/palette';
@@ -27,17 +26,19 @@ interface Props {
 
 const TEXT_COLOR = FIXED_COLORS.onGradient;
 
-/** Long quotes and verse take a smaller preset, so that they fit a small phone. */
-function getPhonePreset(text: string): TextPreset {
+const TALL_WINDOW_MIN_HEIGHT = 700;
+
+/** Long quotes and verse take a smaller preset, so that they fit without scrolling. */
+function getTextPreset(text: string, isTallWindow: boolean): TextPreset {
   if (text.length > 150 || text.includes('\n')) {
-    return 'heading';
+    return isTallWindow ? 'title' : 'heading';
   }
-  return text.length > 80 ? 'title' : 'display';
+  return isTallWindow || text.length <= 80 ? 'display' : 'title';
 }
 
 export function QuoteBrowser({ quoteIndex, onMove }: Props): ReactElement {
   const quote = getCyclicItem(QUOTES, quoteIndex);
-  const preset = useIsTwoColumn() ? 'display' : getPhonePreset(quote.text);
+  const preset = getTextPreset(quote.text, useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT);
   const showRandom = (): void => onMove(toRandomOffset(QUOTES.length, Math.random()));
   const { gesture, translateX } = useSwipe(direction => onMove(direction === 'left' ? 1 : -1));
 
