@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import packageJson from '../../package.json';
 import { runReactNativeCli } from './commands';
-import { PLATFORMS, type Platform } from './project';
+import { type Platform, PLATFORMS } from './project';
 
 interface CliConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
