@@ -25,7 +25,7 @@ export function GradientView({
   return (
     <View {...viewProps} style={[styles.gradient, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {/* A stretched view box repaints on resize; percentages inside the SVG do not on iOS. */}
+        {/* The unit view box stretches to any size, so the view need not be measured. */}
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
