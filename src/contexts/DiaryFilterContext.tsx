@@ -11,7 +11,7 @@ interface FilterState {
 interface FilterActions {
   updateFilter(changes: Partial<DiaryFilter>): void;
   /** Clears every criterion, then applies `criteria`. */
-  resetFilter(criteria?: Partial<DiaryFilter>): void;
+  resetFilter(criteria: Partial<DiaryFilter>): void;
 }
 
 const [StateProvider, useDiaryFilter] = createRequiredContext<FilterState>('FilterState');

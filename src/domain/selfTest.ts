@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { formatDay } from './dateFormat';
 import { idSchema } from './id';
 import { computeSum, formatCount } from './numbers';
 import { type DayKey, getDayKey, shiftDay, timestampSchema, toTimestamp } from './time';
@@ -78,6 +79,10 @@ export function formatBandRange(band: Band): string {
 
 export function formatResultCount(resultCount: number): string {
   return resultCount === 0 ? 'No results yet' : formatCount(resultCount, 'result');
+}
+
+export function formatResultDate(result: TestResult): string {
+  return formatDay(getDayKey(result.takenAt), 'dayMonthYear');
 }
 
 export function formatScore(result: TestResult): string {

@@ -1,5 +1,5 @@
 export type ToneName = 'accent' | 'help' | 'danger' | 'neutral' | MoodToneName;
-export type MoodToneName = 'violet' | 'blue' | 'teal' | 'green' | 'gold';
+type MoodToneName = 'violet' | 'blue' | 'teal' | 'green' | 'gold';
 
 /** A foreground with a contrast of at least 4.5 on its tint and on a card. */
 interface Tone {

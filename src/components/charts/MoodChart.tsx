@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { formatDay } from '../../domain/dateFormat';
@@ -65,6 +65,11 @@ export function MoodChart({
   const today = useToday();
   const [width, measureProps] = useMeasuredWidth();
   const { days, loggedDays } = period;
+  // Memoised, because dragging along the chart renders it once for each selected day.
+  const movingAverages = useMemo(
+    () => (isSmoothed ? computeMovingAverages(days) : null),
+    [isSmoothed, days],
+  );
   if (loggedDays.length < MIN_CHART_POINT_COUNT) {
     return <ChartPlaceholder />;
   }
@@ -77,7 +82,7 @@ export function MoodChart({
     y: mood === null ? null : toY(mood),
   });
   const dayPoints = days.map((day, index) => toPoint(day.average, index));
-  const linePoints = isSmoothed ? computeMovingAverages(days).map(toPoint) : dayPoints;
+  const linePoints = movingAverages?.map(toPoint) ?? dayPoints;
   const markedDay = selectedDay ?? loggedDays.at(-1)?.day;
   const markedPoint = dayPoints[days.findIndex(({ day }) => day === markedDay)];
 

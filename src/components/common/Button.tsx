@@ -23,7 +23,6 @@ interface Props {
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
-  isExpanded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -50,7 +49,7 @@ export function Button({
   label,
   onPress,
   spokenLabel,
-  role = 'button',
+  role,
   variant = 'filled',
   tone = 'accent',
   icon,
@@ -58,7 +57,6 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
-  isExpanded,
   style,
 }: Props): ReactElement {
   const { backgroundColor, color } = getColors(usePalette(), variant, tone);
@@ -68,7 +66,7 @@ export function Button({
       role={role}
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
-      aria-expanded={isExpanded}
+
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[

@@ -17,8 +17,7 @@ interface Props extends Omit<TextFieldProps, 'error' | 'maxLength'> {
 
 const INPUT_REFUSED_MESSAGE = `That would pass ${formatInteger(MAX_INPUT_LENGTH)} characters, so it wasn’t added.`;
 
-function formatExcessMessage(text: string, limit: number): string | null {
-  const excessCount = countCodePoints(text) - limit;
+function formatExcessMessage(excessCount: number): string | null {
   return excessCount > 0
     ? `${formatCount(excessCount, 'character')} over the limit. Shorten it to save.`
     : null;
@@ -33,6 +32,7 @@ export function CountedTextField({
   ...fieldProps
 }: Props): ReactElement {
   const [isInputRefused, setIsInputRefused] = useState(false);
+  const codePointCount = countCodePoints(value);
 
   function handleChangeText(text: string): void {
     const isRefused = text.length > value.length && exceedsLength(text, MAX_INPUT_LENGTH);
@@ -51,12 +51,12 @@ export function CountedTextField({
         scrollEnabled={false}
         value={value}
         onChangeText={handleChangeText}
-        error={isInputRefused ? INPUT_REFUSED_MESSAGE : formatExcessMessage(value, limit)}
+        error={isInputRefused ? INPUT_REFUSED_MESSAGE : formatExcessMessage(codePointCount - limit)}
       />
       <View style={layoutStyles.splitRow}>
         {status}
         <AppText preset="caption" isSecondary style={styles.counter}>
-          {`${formatInteger(countCodePoints(value))} / ${formatInteger(limit)}`}
+          {`${formatInteger(codePointCount)} / ${formatInteger(limit)}`}
         </AppText>
       </View>
     </View>

@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
@@ -8,10 +9,6 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  * control that has just appeared under the finger.
  */
 export function DoubleTapGuard(): ReactElement | null {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isActive = !useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
   return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }

@@ -12,6 +12,7 @@ export interface FrameProps {
   header?: HeaderProps;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a screen without a footer. */
   fab?: ReactNode;
   contentWidth?: ContentWidth;
 }
@@ -28,7 +29,6 @@ export function ScreenFrame({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const columnPadding = useColumnPadding(contentWidth);
-  const floatingBottom = SPACE.lg + (footer ? 0 : bottomInset);
 
   return (
     // The keyboard covers the bottom inset, so the offset removes it from the padding.
@@ -43,18 +43,17 @@ export function ScreenFrame({
         <View style={{ height: top }} />
       )}
       <View role="main" style={layoutStyles.fill}>
-        <View style={layoutStyles.fill}>
-          {children}
-          <View style={[styles.floating, columnPadding, { bottom: floatingBottom }]}>
-            {!footer && <ScreenToastOutlet />}
-            {fab}
-          </View>
-        </View>
-        {footer && (
+        <View style={layoutStyles.fill}>{children}</View>
+        {footer ? (
           <View style={[styles.footer, columnPadding, { paddingBottom: bottomInset + SPACE.md }]}>
             {/* Part of the layout here, so that a toast never covers a form's last control. */}
             <ScreenToastOutlet />
             {footer}
+          </View>
+        ) : (
+          <View style={[styles.floating, columnPadding, { bottom: bottomInset + SPACE.lg }]}>
+            <ScreenToastOutlet />
+            {fab}
           </View>
         )}
       </View>

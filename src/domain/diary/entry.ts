@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { idSchema } from '../id';
 import { moodSchema } from '../mood';
 import { formatCount } from '../numbers';
-import { timestampSchema } from '../time';
+import { type DayRange, shiftDay, timestampSchema } from '../time';
 
 export const MAX_ENTRY_LENGTH = 5000;
 
@@ -38,6 +38,15 @@ export const draftSchema = v.object({
   initialCreatedAt: timestampSchema,
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
+
+export function filterByDayRange(
+  entries: readonly DiaryEntry[],
+  { firstDay, lastDay }: DayRange,
+): DiaryEntry[] {
+  const endDay = shiftDay(lastDay, 1);
+  // A timestamp starts with its day key, so a string comparison selects the range.
+  return entries.filter(({ createdAt }) => createdAt >= firstDay && createdAt < endDay);
+}
 
 export function formatEntryCount(entryCount: number): string {
   return formatCount(entryCount, 'entry', 'entries');

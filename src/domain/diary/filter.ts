@@ -1,8 +1,8 @@
 import { formatDayRange } from '../dateFormat';
 import { type Mood, MOOD_LABELS } from '../mood';
 import { truncateText } from '../text';
-import { type DayKey, type DayRange, getDayKey } from '../time';
-import type { DiaryEntry, FeelingTag } from './entry';
+import type { DayKey, DayRange } from '../time';
+import { type DiaryEntry, type FeelingTag, filterByDayRange } from './entry';
 import { foldQuery, getFoldedText } from './search';
 
 export interface DiaryFilter {
@@ -44,10 +44,6 @@ function matchesTags(entry: DiaryEntry, { tags, requiresAllTags }: DiaryFilter):
   return requiresAllTags ? tags.every(hasTag) : tags.some(hasTag);
 }
 
-function isInRange(day: DayKey, { firstDay, lastDay }: DayRange): boolean {
-  return day >= firstDay && day <= lastDay;
-}
-
 export function filterEntries(
   entries: readonly DiaryEntry[],
   filter: DiaryFilter,
@@ -56,11 +52,11 @@ export function filterEntries(
     return entries;
   }
   const foldedQuery = foldQuery(filter.query);
-  return entries.filter(
+  const inRange = filter.range ? filterByDayRange(entries, filter.range) : entries;
+  return inRange.filter(
     entry =>
       (filter.moods.length === 0 || filter.moods.includes(entry.mood)) &&
       (filter.tags.length === 0 || matchesTags(entry, filter)) &&
-      (filter.range === null || isInRange(getDayKey(entry.createdAt), filter.range)) &&
       (foldedQuery === '' || getFoldedText(entry).includes(foldedQuery)),
   );
 }

@@ -2,7 +2,7 @@ import { groupByKey } from '../collections';
 import { type Mood, MOODS } from '../mood';
 import { computeMean } from '../numbers';
 import { type DayKey, type DayRange, getDayKey, listDays, shiftDay } from '../time';
-import { type DiaryEntry, FEELING_TAGS, type FeelingTag } from './entry';
+import { type DiaryEntry, FEELING_TAGS, type FeelingTag, filterByDayRange } from './entry';
 
 export const YEAR_DAY_COUNT = 365;
 export const MIN_CHART_POINT_COUNT = 2;
@@ -50,9 +50,7 @@ export function summarisePeriod(
   dayCount: number,
 ): MoodPeriod {
   const firstDay = shiftDay(lastDay, 1 - dayCount);
-  const endDay = shiftDay(lastDay, 1);
-  // A timestamp starts with its day key, so a string comparison selects the range.
-  const inRange = entries.filter(({ createdAt }) => createdAt >= firstDay && createdAt < endDay);
+  const inRange = filterByDayRange(entries, { firstDay, lastDay });
   const groups = groupByKey(inRange, entry => getDayKey(entry.createdAt));
   const days = listDays(lastDay, dayCount).map<DailyMood>(day => {
     const dayEntries = groups.get(day) ?? [];

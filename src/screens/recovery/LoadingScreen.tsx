@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { HelpBlock } from '../../components/help/HelpBlock';
 import { Screen } from '../../components/screen/Screen';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { usePalette } from '../../theme/ThemeContext';
 
 const SLOW_LOAD_THRESHOLD_MS = 1500;
@@ -10,11 +11,7 @@ const SLOW_LOAD_THRESHOLD_MS = 1500;
 /** Draws nothing during a normal load, so the native launch background stays without a flash. */
 export function LoadingScreen(): ReactElement | null {
   const palette = usePalette();
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_THRESHOLD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasElapsed(SLOW_LOAD_THRESHOLD_MS);
 
   if (!isSlow) {
     return null;

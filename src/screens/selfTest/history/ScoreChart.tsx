@@ -6,18 +6,17 @@ import { ChartPlaceholder } from '../../../components/charts/ChartPlaceholder';
 import { PLOT_MARGIN, PlotDots, PlotLine, PlotMarker } from '../../../components/charts/LinePlot';
 import { AppText } from '../../../components/common/AppText';
 import { layoutStyles } from '../../../components/common/layoutStyles';
-import { formatDay } from '../../../domain/dateFormat';
 import {
   type Band,
   BAND_DETAILS,
   BANDS,
   formatBandRange,
   formatResultCount,
+  formatResultDate,
   formatScore,
   MAX_SCORE,
   type TestResult,
 } from '../../../domain/selfTest';
-import { getDayKey } from '../../../domain/time';
 import { useMeasuredWidth } from '../../../hooks/useLayout';
 import { RADIUS, SPACE } from '../../../theme/metrics';
 import { FIXED_COLORS } from '../../../theme/palette';
@@ -26,10 +25,6 @@ const POINT_HEIGHT = 7;
 const PLOT_HEIGHT = (MAX_SCORE + 1) * POINT_HEIGHT;
 const BAND_OPACITY_STEP = 0.055;
 const MAX_SPARSE_POINT_COUNT = 60;
-
-function formatResultDate(result: TestResult): string {
-  return formatDay(getDayKey(result.takenAt), 'dayMonthYear');
-}
 
 function getBandHeight(band: Band): number {
   const { minScore, maxScore } = BAND_DETAILS[band];

@@ -5,9 +5,7 @@ import { Card } from '../../../components/common/Card';
 import { DeleteDialog } from '../../../components/common/ConfirmDialogs';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ListScreen } from '../../../components/screen/Screen';
-import { formatDay } from '../../../domain/dateFormat';
-import { formatResultCount, type TestResult } from '../../../domain/selfTest';
-import { getDayKey } from '../../../domain/time';
+import { formatResultCount, formatResultDate, type TestResult } from '../../../domain/selfTest';
 import { useCommit } from '../../../hooks/useCommit';
 import { selectResultsNewestFirst, useAppSelector } from '../../../store/selectors';
 import { deleteResult } from '../../../store/slices/testResults';
@@ -58,7 +56,7 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
       {resultToDelete && (
         <DeleteDialog
           title="Delete this result?"
-          message={`The result from ${formatDay(getDayKey(resultToDelete.takenAt), 'dayMonthYear')} will be removed for good.`}
+          message={`The result from ${formatResultDate(resultToDelete)} will be removed for good.`}
           onDelete={() => commitAction(deleteResult(resultToDelete.id))}
           onClose={() => setResultToDelete(null)}
         />

@@ -38,7 +38,7 @@ function MonthCard({ entries, initialMonthStart, today }: Props): ReactElement {
         onStep={step => setMonthStart(shiftMonth(monthStart, step))}
       />
       <View style={styles.grid}>
-        <View aria-hidden testID="calendar-weekdays" style={styles.week}>
+        <View aria-hidden style={styles.week}>
           {weeks[0]?.map(({ day }) => (
             <AppText key={day} preset="caption" isSecondary isCentered style={layoutStyles.fill}>
               {formatDay(day, 'weekdayInitial')}
