@@ -51,3 +51,12 @@ textarea,
 :focus-visible {
   outline-offset: -2px;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. The navigator's `display: none` would make a
+ * virtualised list measure its rows as empty and lose its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
